@@ -1,0 +1,4 @@
+import 'expo-router/testing-library';
+
+// sonner-native calls this hook, which Reanimated's mock lacks.
+jest.requireMock('react-native-reanimated').useReducedMotion = () => true;

@@ -1,0 +1,56 @@
+package webcast.host
+
+import webcast.engine.record.Disk
+import webcast.engine.record.DiskFile
+import webcast.engine.record.SystemDisk
+import java.io.File
+import java.io.IOException
+import java.nio.ByteBuffer
+import java.util.concurrent.locks.ReentrantLock
+import kotlin.concurrent.withLock
+
+enum class DiskFault { STALLED, FULL, REMOVED }
+
+/** The real disk, with faults that can be switched on for a directory tree. */
+class FaultyDisk : Disk {
+    private val lock = ReentrantLock()
+    private val faultsChanged = lock.newCondition()
+    private val faultsByDirectory = HashMap<File, DiskFault>()
+
+    fun setFault(directory: File, fault: DiskFault?): Unit = lock.withLock {
+        if (fault == null) faultsByDirectory.remove(directory) else faultsByDirectory[directory] = fault
+        faultsChanged.signalAll()
+    }
+
+    override fun openFile(file: File): DiskFile {
+        awaitAccess(file)
+        return FaultyFile(file, SystemDisk.openFile(file))
+    }
+
+    private fun getFault(file: File): DiskFault? = lock.withLock {
+        faultsByDirectory.entries.firstOrNull { file.startsWith(it.key) }?.value
+    }
+
+    private fun awaitAccess(file: File): Unit = lock.withLock {
+        while (getFault(file) == DiskFault.STALLED) faultsChanged.await()
+        if (getFault(file) == DiskFault.REMOVED) throw IOException("Input/output error")
+    }
+
+    private inner class FaultyFile(private val file: File, private val delegate: DiskFile) : DiskFile by delegate {
+        override fun write(position: Long, source: ByteBuffer) {
+            awaitAccess(file)
+            if (getFault(file) == DiskFault.FULL && position + source.remaining() > sizeBytes) {
+                // A volume that fills up takes part of a write before it fails.
+                source.limit(source.position() + source.remaining() / 2)
+                delegate.write(position, source)
+                throw IOException("No space left on device")
+            }
+            delegate.write(position, source)
+        }
+
+        override fun sync() {
+            awaitAccess(file)
+            delegate.sync()
+        }
+    }
+}

@@ -1,0 +1,1 @@
+export { buildEngine as default } from '../../dev/host/build-engine';

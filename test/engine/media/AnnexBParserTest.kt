@@ -1,0 +1,69 @@
+package webcast.engine.media
+
+import net.jqwik.api.ForAll
+import net.jqwik.api.Property
+import net.jqwik.api.constraints.ByteRange
+import okio.ByteString.Companion.decodeHex
+import webcast.support.TestClip
+import kotlin.test.Test
+import kotlin.test.assertContentEquals
+import kotlin.test.assertEquals
+import kotlin.test.assertNull
+import kotlin.test.assertTrue
+
+class AnnexBParserTest {
+    private val clip = TestClip()
+    private val keyFrame = clip.generateVideo().first()
+    private val deltaFrame = clip.generateVideo().elementAt(1)
+
+    private fun createConfiguredParser() = AnnexBParser().apply { parseBuffer(clip.videoFormat.toAnnexB()) }
+
+    @Test
+    fun `gives the same access units and key frames as FFmpeg's FLV muxer`() {
+        val parser = createConfiguredParser()
+        for (frame in clip.generateVideo().take(120)) {
+            val unit = parser.parseBuffer(frame.toAnnexB())!!
+            assertContentEquals(frame.data, unit.data)
+            assertEquals(frame.isKeyFrame, unit.isKeyFrame)
+        }
+    }
+
+    @Test
+    fun `splits on three-byte start codes and removes delimiters and padding`() {
+        val unit = createConfiguredParser().parseBuffer(
+            "00000109f00000010605800000016588800000".decodeHex().toByteArray(),
+        )
+        assertEquals(listOf("060580", "658880"), splitLengthPrefixed(unit!!.data).map { it.hex() })
+    }
+
+    @Test
+    fun `takes parameter sets from the key frame's own buffer`() {
+        val unit = AnnexBParser().parseBuffer(clip.videoFormat.toAnnexB() + keyFrame.toAnnexB())
+        assertEquals(clip.videoFormat, unit?.format)
+    }
+
+    @Test
+    fun `discards a picture that precedes the first key frame`() {
+        assertNull(createConfiguredParser().parseBuffer(deltaFrame.toAnnexB()))
+    }
+
+    @Test
+    fun `applies new parameter sets at the next key frame`() {
+        val parser = createConfiguredParser().apply { parseBuffer(keyFrame.toAnnexB()) }
+        val newFormat = TestClip(size = "160x90").videoFormat
+        parser.parseBuffer(newFormat.toAnnexB())
+        assertEquals(clip.videoFormat, parser.parseBuffer(deltaFrame.toAnnexB())?.format)
+        assertEquals(newFormat, parser.parseBuffer(keyFrame.toAnnexB())?.format)
+    }
+
+    @Property(seed = "1")
+    fun `leaves no start code inside a NAL unit`(
+        @ForAll bytes: List<
+            @ByteRange(min = 0, max = 5)
+            Byte,
+            >,
+    ) {
+        val unit = createConfiguredParser().parseBuffer(keyFrame.toAnnexB() + bytes.toByteArray())!!
+        assertTrue(splitLengthPrefixed(unit.data).all { it.size > 0 && it.indexOf("000001".decodeHex()) == -1 })
+    }
+}

@@ -1,6 +1,6 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 
-const ES_MODULE_PACKAGES = 'arktype|nanoid|sonner-native';
+const ES_MODULE_PACKAGES = 'arktype|lucide-react-native|nanoid|sonner-native';
 
 const createNodeProject = (name, options) => ({
   displayName: name,
@@ -25,6 +25,7 @@ module.exports = {
       transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
       ),
+      transform: { '\\.mjs$': 'babel-jest' },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/test/android/setup.ts'],
     },

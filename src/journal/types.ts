@@ -1,21 +1,31 @@
-export type JournalKind =
-  | 'sessionStarted'
-  | 'sessionEnded'
-  | 'sessionCrashed'
-  | 'streamStarted'
-  | 'streamInterrupted'
-  | 'recordingStarted'
-  | 'recordingInterrupted'
-  | 'videoLost'
-  | 'videoRestored'
-  | 'audioLost'
-  | 'audioRestored'
-  | 'clockChanged'
-  | 'cameraSwitched'
-  | 'storageSwitched'
-  | 'fragmentRecovered'
-  | 'fragmentDeleted'
-  | 'fragmentShared';
+export const JOURNAL_KINDS = [
+  'sessionStarted',
+  'sessionEnded',
+  'sessionCrashed',
+  'streamStarted',
+  'streamInterrupted',
+  'recordingStarted',
+  'recordingInterrupted',
+  'videoLost',
+  'videoRestored',
+  'audioLost',
+  'audioRestored',
+  'clockChanged',
+  'cameraSwitched',
+  'storageSwitched',
+  'fragmentRecovered',
+  'fragmentDeleted',
+  'fragmentShared',
+] as const;
+
+export type JournalKind = (typeof JOURNAL_KINDS)[number];
+
+/** The `cause` of `recordingInterrupted`. That of `streamInterrupted` is a `LinkFailureCause`. */
+export type RecordingInterruptionCause =
+  'storageCritical' | 'writeFailed' | 'overflow' | 'sdCardRemoved' | 'captureLost';
+
+/** The `cause` of `storageSwitched`, whose `detail` is the new storage target. */
+export type StorageSwitchCause = 'sdCardRemoved' | 'sdCardFull' | 'writeFailed';
 
 /**
  * One thing that happened to a session or its footage. Entries are only ever appended. A session
@@ -34,3 +44,5 @@ export interface JournalEntry {
   /** A file name, a camera, a storage target, or a clock jump in milliseconds. Never a secret. */
   detail: string | null;
 }
+
+export type NewJournalEntry = Omit<JournalEntry, 'id'>;

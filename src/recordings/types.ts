@@ -12,12 +12,16 @@ export interface Fragment {
   /** `YYYY-MM-DD/HH`. */
   hourFolder: string;
   startedAt: string;
+  /** Monotonic time from the session's start to the first frame. Null without a session. */
+  startElapsedMs: number | null;
   durationSec: number;
   sizeBytes: number;
   status: FragmentStatus;
   storageTarget: StorageTarget;
   /** Null until the closed or repaired file has been hashed. */
   sha256: string | null;
+  /** After a write error, the position from which the next fragment holds this one's frames. */
+  continuedAtMs: number | null;
 }
 
 export interface ListedFragment extends Fragment {

@@ -20,11 +20,17 @@ export interface Session {
   state: SessionState;
   reconnectCount: number;
   liveSeconds: number;
-  fragmentIds: string[];
   electionSnapshot: ElectionInfo;
+  streamingEnabled: boolean;
+  /** The last time at which the session is known to have run, by the device clock. */
+  heartbeatAt: string;
+  /** Monotonic time from the start to `heartbeatAt`. For an ended session, its duration. */
+  elapsedMs: number;
 }
 
 export interface SessionSummary extends Session {
+  /** In recording order. */
+  fragmentIds: string[];
   totalSizeBytes: number;
 }
 

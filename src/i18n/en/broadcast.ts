@@ -1,0 +1,43 @@
+export const broadcast = {
+  badge: {
+    live: 'LIVE',
+    connecting: 'CONNECTING',
+    reconnecting: 'RECONNECTING',
+    streamOff: 'STREAM OFF',
+    stopping: 'STOPPING',
+    recording: 'REC',
+    notRecording: 'NOT RECORDING',
+    attemptWaiting: 'Attempt {{attemptCount}} in {{seconds}} s',
+    attemptRunning: 'Attempt {{attemptCount}} now',
+  },
+  quality: { good: 'Good', fair: 'Fair', poor: 'Poor', none: 'No link' },
+  signal: '{{network}}, signal {{bars}} of 4',
+  upload: 'Upload',
+  cpu: 'CPU',
+  memory: 'Memory',
+  freeDisk: 'Free',
+  battery: 'Battery',
+  charging: 'Charging',
+  stop: 'Stop',
+  tryAgain: 'Try again',
+  fixCredentials: 'Fix credentials',
+  fixCredentialsHint: 'This does not interrupt the recording.',
+  saveAndRetry: 'Save and connect',
+  stopConfirmation: {
+    title: 'Stop the broadcast?',
+    body: 'Streaming and recording will both end. Press and hold the red button for 2 seconds.',
+    hold: 'Stop broadcast',
+    holdHint: 'Double-tap and hold for 2 seconds',
+    keep: 'Keep broadcasting',
+  },
+  stopping: 'Saving the recording…',
+  stopFailed: 'The broadcast could not be stopped. Try again.',
+};
+
+export const notification = {
+  channelName: 'Broadcast',
+  title: 'Election Webcast is running',
+  body: 'Tap to see whether this booth is live and recording.',
+  resumeTitle: 'The broadcast stopped when the phone restarted',
+  resumeBody: 'Tap to open Election Webcast and resume.',
+};

@@ -1,0 +1,28 @@
+export const home = {
+  title: 'Home',
+  booth: 'AC {{acNumber}} · PS {{psNumber}}{{psSuffix}}',
+  savedProfile: 'Saved profile',
+  server: 'Server',
+  streamingOff: 'Record only',
+  video: 'Video',
+  storage: 'Storage',
+  lastSession: 'Last session',
+  openSummary: 'Open summary',
+  noSession: 'No broadcast yet. Open Preflight to check the picture and start.',
+  recovery_one: 'Previous session ended unexpectedly — {{count}} fragment recovered',
+  recovery_other: 'Previous session ended unexpectedly — {{count}} fragments recovered',
+  resume: 'Resume broadcast',
+};
+
+export const summary = {
+  title: 'Session summary',
+  started: 'Started',
+  ended: 'Ended',
+  liveTime: 'Total live time',
+  reconnects: 'Reconnects',
+  fragments: 'Fragments',
+  totalSize: 'Total size',
+  completed: 'Completed',
+  crashed: 'Interrupted',
+  notFound: 'This session is not on this phone. Look for its footage in Recordings.',
+};

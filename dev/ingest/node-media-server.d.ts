@@ -1,0 +1,26 @@
+/** The part of node-media-server 2 that the ingest uses. The package has no types. */
+declare module 'node-media-server' {
+  import type { ListenOptions } from 'node:net';
+
+  interface Config {
+    logType: number;
+    rtmp: { port: ListenOptions; gop_cache: boolean };
+    http: { port: ListenOptions; api: boolean; allow_origin: string };
+  }
+
+  interface Session {
+    publishStreamId: number;
+    sendStatusMessage(streamId: number, level: string, code: string, description: string): void;
+    reject(): void;
+  }
+
+  export default class NodeMediaServer {
+    constructor(config: Config);
+    run(): void;
+    getSession(sessionId: string): Session | undefined;
+    on(
+      name: 'preConnect' | 'prePublish' | 'prePlay',
+      listener: (sessionId: string, streamPath: string, query: Record<string, string>) => void,
+    ): void;
+  }
+}

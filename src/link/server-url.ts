@@ -99,6 +99,10 @@ export function describeServer(serverUrl: string): string {
   return 'error' in address ? '' : address.origin;
 }
 
+function isValidPort(text: string): boolean {
+  return /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MAX_PORT;
+}
+
 function parseUserInfo(userInfo: string): Pick<BaseAddress, 'username' | 'password'> {
   const [, username, password] = /^([^:]*):?(.*)@$/s.exec(userInfo) ?? [];
   return {

@@ -55,7 +55,7 @@ export interface SetupInput extends CredentialsInput, ElectionInfo {
 }
 
 export interface SetupState {
-  /** Both are null until Setup is first saved. */
+  /** Both are null until Setup is first saved. `profile` is also null if its secrets were lost. */
   profile: StreamProfile | null;
   election: ElectionInfo | null;
   settings: Settings;

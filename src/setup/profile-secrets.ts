@@ -1,0 +1,36 @@
+import { type } from 'arktype';
+
+import type { SecretStore } from '../services';
+import type { StreamProfile } from './types';
+
+/** The URL is among them because it may hold a login, a passphrase or the key. */
+export type ProfileSecrets = Pick<StreamProfile, 'serverUrl' | 'streamKey' | 'password'>;
+
+const SECRET_KEY = 'stream-profiles';
+
+const secretsByProfileIdSchema = type('string.json.parse').to({
+  '[string]': { serverUrl: 'string', streamKey: 'string', password: 'string | null' },
+});
+
+/** Replaces the stored secrets with those of `profiles`, in one write. */
+export function writeProfileSecrets(store: SecretStore, profiles: StreamProfile[]): Promise<void> {
+  const secretsByProfileId: Record<string, ProfileSecrets> = {};
+  for (const { id, serverUrl, streamKey, password } of profiles) {
+    secretsByProfileId[id] = { serverUrl, streamKey, password };
+  }
+  return store.setSecret(SECRET_KEY, JSON.stringify(secretsByProfileId));
+}
+
+/** Resolves to null if the secrets are missing or unreadable, as after a Keystore reset. */
+export async function readProfileSecrets(
+  store: SecretStore,
+  profileId: string,
+): Promise<ProfileSecrets | null> {
+  try {
+    return secretsByProfileIdSchema.assert(await store.getSecret(SECRET_KEY))[profileId] ?? null;
+  } catch {
+    // The error is not logged, because a validation error quotes the value.
+    console.warn(`Secure storage has no readable secrets for profile ${profileId}`);
+    return null;
+  }
+}

@@ -3,8 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   save: 'Save',
-  on: 'On',
-  off: 'Off',
+  optional: 'optional',
   show: 'Show hidden text',
   hide: 'Hide text',
   torch: 'Torch',
@@ -34,4 +33,5 @@ export const units = {
   gigabytes: '{{value}} GB',
   megabitsPerSecond: '{{value}} Mbps',
   percent: '{{value}}%',
+  monthNames: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
 };

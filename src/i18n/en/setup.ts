@@ -1,4 +1,27 @@
+import type { SetupErrorCode } from '../../setup/setup-schema';
+
+const errors: Record<SetupErrorCode, string> = {
+  required: 'Fill this in.',
+  tooLong: 'This is too long. Check what was pasted.',
+  invalidCharacter: 'This holds a line break or a hidden character. Type or paste it again.',
+  urlScheme: 'The server URL must start with rtmp://, rtmps:// or srt://.',
+  urlWhitespace: 'Remove the space inside the URL.',
+  urlHost: 'The server’s name after :// is missing or mistyped.',
+  urlPort: 'The port after the colon must be a number from 1 to 65535.',
+  srtPortMissing: 'An srt:// URL needs a port, as in srt://server:9000.',
+  srtMode: 'This URL is for the server’s side. Ask your authority for one with mode=caller.',
+  srtPassphrase: 'The passphrase in the URL must have 10 to 80 characters.',
+  srtLatency: 'The latency in the URL must be a whole number, and no more than 20 seconds.',
+  srtStreamIdTooLong:
+    'The stream key and login together are too long for SRT. Check what was pasted.',
+  nameTooLong: 'This has {{characterCount}} characters. Shorten it to {{maxCharacters}} or fewer.',
+  numberFormat: 'Use 1 to 4 digits.',
+  psNumberHasSuffix: 'Put the letter in PS suffix.',
+  suffixFormat: 'Use 1 or 2 letters, A to Z.',
+};
+
 export const setup = {
+  errors,
   title: 'Setup',
   streamProfile: 'Stream profile',
   streamProfileHint: 'Type these exactly as your authority gave them.',
@@ -7,7 +30,6 @@ export const setup = {
   streamKey: 'Stream key',
   username: 'Username',
   password: 'Password',
-  optional: 'optional',
   targetBitrate: 'Target bitrate',
   electionInfo: 'Election info',
   electionInfoHint: 'Shown on the video and in file names.',

@@ -1,6 +1,24 @@
 import type { en } from '../en';
 
 export const setup: typeof en.setup = {
+  errors: {
+    required: 'इसे भरें।',
+    tooLong: 'यह बहुत लंबा है। देखें कि क्या पेस्ट हुआ है।',
+    invalidCharacter: 'इसमें नई लाइन या छिपा अक्षर है। फिर से लिखें या पेस्ट करें।',
+    urlScheme: 'सर्वर URL rtmp://, rtmps:// या srt:// से शुरू होना चाहिए।',
+    urlWhitespace: 'URL के बीच की खाली जगह हटाएँ।',
+    urlHost: ':// के बाद सर्वर का नाम नहीं है या गलत लिखा है।',
+    urlPort: 'कोलन के बाद पोर्ट 1 से 65535 तक की संख्या होनी चाहिए।',
+    srtPortMissing: 'srt:// URL में पोर्ट ज़रूरी है, जैसे srt://server:9000।',
+    srtMode: 'यह URL सर्वर की तरफ़ का है। प्राधिकरण से mode=caller वाला URL माँगें।',
+    srtPassphrase: 'URL में passphrase 10 से 80 अक्षरों का होना चाहिए।',
+    srtLatency: 'URL में latency पूर्ण संख्या हो और 20 सेकंड से अधिक न हो।',
+    srtStreamIdTooLong: 'स्ट्रीम कुंजी और लॉगिन मिलकर SRT के लिए बहुत लंबे हैं। देखें कि क्या पेस्ट हुआ है।',
+    nameTooLong: 'इसमें {{characterCount}} अक्षर हैं। {{maxCharacters}} या उससे कम करें।',
+    numberFormat: '1 से 4 अंक लिखें।',
+    psNumberHasSuffix: 'अक्षर को “PS अक्षर” में लिखें।',
+    suffixFormat: 'A से Z तक 1 या 2 अक्षर लिखें।',
+  },
   title: 'सेटअप',
   streamProfile: 'स्ट्रीम प्रोफ़ाइल',
   streamProfileHint: 'प्राधिकरण ने जैसा दिया है, ठीक वैसा ही लिखें।',
@@ -9,7 +27,6 @@ export const setup: typeof en.setup = {
   streamKey: 'स्ट्रीम कुंजी',
   username: 'यूज़रनेम',
   password: 'पासवर्ड',
-  optional: 'वैकल्पिक',
   targetBitrate: 'लक्ष्य बिटरेट',
   electionInfo: 'निर्वाचन की जानकारी',
   electionInfoHint: 'वीडियो पर और फ़ाइल के नाम में दिखती है।',

@@ -1,0 +1,32 @@
+import { type Context, createContext, use } from 'react';
+import { useStore } from 'zustand';
+
+import type { Application } from '../application';
+import type { CameraViews } from '../camera-views';
+import type { SessionStatus } from '../session/types';
+import type { SetupState } from '../setup/types';
+
+export const ApplicationContext = createContext<Application | null>(null);
+export const CameraViewsContext = createContext<CameraViews | null>(null);
+
+export function useApplication(): Application {
+  return useRequiredContext(ApplicationContext);
+}
+
+export function useCameraViews(): CameraViews {
+  return useRequiredContext(CameraViewsContext);
+}
+
+export function useSessionStatus<Value>(selector: (status: SessionStatus) => Value): Value {
+  return useStore(useApplication().session.store, selector);
+}
+
+export function useSetupState<Value>(selector: (state: SetupState) => Value): Value {
+  return useStore(useApplication().setup.store, selector);
+}
+
+function useRequiredContext<Value>(context: Context<Value | null>): Value {
+  const value = use(context);
+  if (!value) throw new Error('context value is null: render screens inside <Root>');
+  return value;
+}

@@ -1,0 +1,68 @@
+import type { HostClient } from '../host/host-client';
+import type { FileCamera } from './file-camera';
+
+/** The longest real time between two steps of the clock. */
+const MAX_INTERVAL_MS = 50;
+/** A fast clock slows to real time when it leads the engine's last `metrics` by this much, */
+const MAX_LEAD_MS = 6000;
+/** or when this much waits for the disk. */
+const MAX_RECORDER_BACKLOG_BYTES = 4 * 1024 * 1024;
+
+interface Alarm {
+  dueMs: number;
+  resolve(): void;
+}
+
+/** Runs the session clock, and the camera with it, at `speed` times real time during capture. */
+export class ClockDriver {
+  private alarms: Alarm[] = [];
+  private monotonicMs = 0;
+  private lastStepRealMs = performance.now();
+  private fastLimitMs = MAX_LEAD_MS;
+  private timer = setTimeout(() => this.stepClock());
+
+  constructor(
+    private readonly host: HostClient,
+    private readonly camera: FileCamera,
+    public speed: number,
+  ) {
+    host.addListener('metrics', ({ monotonicMs, recorderBacklogBytes }) => {
+      if (recorderBacklogBytes < MAX_RECORDER_BACKLOG_BYTES) {
+        this.fastLimitMs = monotonicMs + MAX_LEAD_MS;
+      }
+    });
+  }
+
+  /** Resolves when the clock reads exactly `monotonicMs`, before the frame due then is written. */
+  waitUntil(monotonicMs: number): Promise<void> {
+    return new Promise((resolve) => this.alarms.push({ dueMs: monotonicMs, resolve }));
+  }
+
+  stopClock(): void {
+    clearTimeout(this.timer);
+  }
+
+  private stepClock(): void {
+    const elapsedMs = performance.now() - this.lastStepRealMs;
+    this.lastStepRealMs += elapsedMs;
+    if (!this.camera.isCapturing) this.fastLimitMs = this.monotonicMs + MAX_LEAD_MS;
+
+    const speed = this.camera.isCapturing ? this.speed : 1;
+    const fastMs = Math.min(this.monotonicMs + elapsedMs * speed, this.fastLimitMs);
+    const nextAlarmMs = Math.min(...this.alarms.map((alarm) => alarm.dueMs));
+    const targetMs = Math.min(Math.max(fastMs, this.monotonicMs + elapsedMs), nextAlarmMs);
+    this.monotonicMs = Math.max(this.monotonicMs, targetMs);
+    this.camera.writeFramesBefore(this.monotonicMs);
+    this.host.advanceClock(this.monotonicMs);
+    this.resolveDueAlarms();
+
+    const nextFrameDelayMs = (this.camera.getNextFrameMs() - this.monotonicMs) / speed;
+    const delayMs = Math.ceil(Math.min(nextFrameDelayMs, MAX_INTERVAL_MS));
+    this.timer = setTimeout(() => this.stepClock(), delayMs);
+  }
+
+  private resolveDueAlarms(): void {
+    for (const alarm of this.alarms) if (alarm.dueMs <= this.monotonicMs) alarm.resolve();
+    this.alarms = this.alarms.filter((alarm) => alarm.dueMs > this.monotonicMs);
+  }
+}

@@ -25,7 +25,7 @@ export type RecordingInterruptionCause =
   'storageCritical' | 'writeFailed' | 'overflow' | 'sdCardRemoved' | 'captureLost';
 
 /** The `cause` of `storageSwitched`, whose `detail` is the new storage target. */
-export type StorageSwitchCause = 'sdCardRemoved' | 'sdCardFull' | 'writeFailed';
+export type StorageSwitchCause = 'sdCardRemoved' | 'sdCardFull' | 'sdCardFailed';
 
 /**
  * One thing that happened to a session or its footage. Entries are only ever appended. A session

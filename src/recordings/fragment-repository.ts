@@ -48,13 +48,13 @@ function updateDateTotals(database: Database, hourFolder: string): void {
   }
 }
 
-/** Inserts the fragment, or updates the row with its `id`. */
+/** Inserts the fragment, or replaces the row with its `path`. */
 export function saveFragment(database: Database, fragment: Fragment): void {
   database.transaction((transaction) => {
     transaction
       .insert(fragments)
       .values(fragment)
-      .onConflictDoUpdate({ target: fragments.id, set: fragment })
+      .onConflictDoUpdate({ target: fragments.path, set: fragment })
       .run();
     updateDateTotals(transaction, fragment.hourFolder);
   });

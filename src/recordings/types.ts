@@ -24,10 +24,16 @@ export interface Fragment {
   continuedAtMs: number | null;
 }
 
+/** What is known of a fragment before it has a duration. */
+export type OpenedFragment = Pick<
+  Fragment,
+  'sessionId' | 'path' | 'startedAt' | 'startElapsedMs' | 'storageTarget'
+>;
+
 export interface ListedFragment extends Fragment {
   /** True while the fragment's volume is not mounted. */
   absent: boolean;
-  /** False for a fragment of the running session. */
+  /** False for a fragment of the running session, and for an absent one. */
   deletable: boolean;
 }
 
@@ -50,7 +56,7 @@ export interface RecordingsController {
   /** Resolves to false if the phone has no player. */
   playFragment(fragmentId: string): Promise<boolean>;
   shareFragment(fragmentId: string): Promise<void>;
-  /** Rejects for a fragment of the running session. */
+  /** Rejects unless the fragment is `deletable`. */
   deleteFragment(fragmentId: string): Promise<void>;
   /** `opened` is false if the phone has no file manager. */
   openRootDirectory(): Promise<{ opened: boolean; path: string }>;

@@ -13,6 +13,8 @@ export type SessionState =
   | 'ended'
   | 'crashed';
 
+export type EndReason = 'operator' | 'permissionRevoked' | 'startFailed';
+
 export interface Session {
   id: string;
   startedAt: string;
@@ -68,7 +70,16 @@ export type Alert =
 /** An occurrence that is shown once, as a toast. */
 export type Notice =
   | { kind: 'storageLow'; freeBytes: number }
-  | { kind: 'sdCardRemoved' | 'sdCardFull' | 'recordingResumed' | 'clockChanged' };
+  | { kind: 'sdCardRemoved' | 'sdCardFull' | 'sdCardFailed' | 'recordingResumed' | 'clockChanged' };
+
+export interface Outage {
+    startedAtMonotonicMs: number;
+    /** The number of the pending or running attempt of this outage, from 1. */
+    attemptCount: number;
+    /** Null while an attempt runs, and after an explicit refusal. */
+    nextRetryAtMonotonicMs: number | null;
+    lastFailure: LinkFailure;
+}
 
 /** What screens read of the session. A field keeps its identity until its value changes. */
 export interface SessionStatus {
@@ -76,19 +87,12 @@ export interface SessionStatus {
   /** The running session, or the one that this process last ended. */
   sessionId: string | null;
   /** Why the session ended. Null until it has. */
-  endReason: 'operator' | 'permissionRevoked' | null;
+  endReason: EndReason | null;
   startedAtMonotonicMs: number | null;
   /** True only while bytes reach the disk. */
   recording: boolean;
   /** Set while streaming is on and the stream is down, after the first failure. */
-  outage: {
-    startedAtMonotonicMs: number;
-    /** The number of the pending or running attempt of this outage, from 1. */
-    attemptCount: number;
-    /** Null while an attempt runs, and after an explicit refusal. */
-    nextRetryAtMonotonicMs: number | null;
-    lastFailure: LinkFailure;
-  } | null;
+  outage: Outage | null;
   torchAvailable: boolean;
   /** Most severe first. */
   alerts: Alert[];
@@ -99,7 +103,10 @@ export interface SessionStatus {
 
 export interface SessionController {
   store: StoreApi<SessionStatus>;
-  /** Starts a session from the saved setup. Camera settings saved later apply at once. */
+  /**
+   * Starts a session from the saved setup, unless one is running, and resolves once the phone has
+   * answered the request for capture. Camera settings saved later apply at once.
+   */
   startSession(): Promise<void>;
   /** Resolves when the state is `ended`. */
   stopSession(): Promise<void>;

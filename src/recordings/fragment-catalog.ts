@@ -1,0 +1,136 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { ClosedFragment, Volume } from '../../modules/webcast';
+import type { Services } from '../services';
+import { TaskQueue } from '../task-queue';
+import { createFragment, getFileFields } from './create-fragment';
+import { completeFragment, importFile, repairFragment } from './fragment-maintenance';
+import {
+  getFragmentByPath,
+  listFragmentPaths,
+  listUnhashedFragments,
+  saveFragment,
+} from './fragment-repository';
+import { findRootDirectory, listRootDirectories } from './paths';
+import type { OpenedFragment } from './types';
+
+/** Keeps the `fragments` table in step with the files, during sessions and between them. */
+export class FragmentCatalog {
+  readonly store = createStore(() => ({ revision: 0 }));
+  /** From `volumesChanged`, which drops a card before Android unmounts it; readings do not. */
+  volumes: Volume[] = [];
+  private openPath: string | null = null;
+  private recorderStop: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
+
+  constructor(private readonly services: Services) {
+    services.engine.addListener('fragmentClosed', (fragment) => {
+      void this.runStep(`Closing ${fragment.path}`, () => this.closeFragment(fragment));
+    });
+    services.device.addListener('volumesChanged', ({ volumes }) => {
+      this.volumes = volumes;
+      this.scheduleScan();
+      this.incrementRevision();
+    });
+  }
+
+  loadVolumes(): Promise<void> {
+    return this.runStep('Reading the volumes', async () => {
+      this.volumes = (await this.services.device.getReadings()).volumes;
+    });
+  }
+
+  isMounted(path: string): boolean {
+    return findRootDirectory(this.volumes, path) !== undefined;
+  }
+
+  incrementRevision(): void {
+    this.store.setState(({ revision }) => ({ revision: revision + 1 }));
+  }
+
+  addFragment(opened: OpenedFragment): void {
+    this.openPath = opened.path;
+    saveFragment(this.services.database, createFragment(opened));
+    this.incrementRevision();
+  }
+
+  /** Makes `waitUntilIdle` wait for `stop`, which a stalled disk can delay past the session's end. */
+  trackRecorderStop(stop: Promise<unknown>): Promise<unknown> {
+    this.recorderStop = Promise.allSettled([stop]);
+    return stop;
+  }
+
+  /** Repairs the fragments that the previous process left open. Their hashes follow the scan. */
+  repairFragments(): Promise<void> {
+    return this.queue.enqueueTask(async () => {
+      for (const fragment of listUnhashedFragments(this.services.database)) {
+        if (fragment.status !== 'writing' || !this.isMounted(fragment.path)) continue;
+        await this.runStep(`Repairing ${fragment.path}`, () => repairFragment(this.services, fragment));
+      }
+    });
+  }
+
+  /** In the background: imports unknown files, then repairs and hashes whatever needs it. */
+  scheduleScan(): void {
+    for (const volume of this.volumes) {
+      for (const directory of listRootDirectories(volume)) {
+        this.scheduleStep(`Scanning ${directory}`, () => this.scanDirectory(volume, directory));
+      }
+    }
+    this.scheduleMaintenance();
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await this.recorderStop;
+    await this.queue.waitUntilIdle();
+  }
+
+  private closeFragment(closed: ClosedFragment): void {
+    const { path, finalized, continuedAtMs } = closed;
+    if (path === this.openPath) this.openPath = null;
+    const fragment = getFragmentByPath(this.services.database, path);
+    if (!fragment) return this.scheduleScan();
+
+    this.scheduleMaintenance();
+    const status = finalized ? 'closed' : 'writing';
+    saveFragment(this.services.database, { ...fragment, ...getFileFields(closed), status, continuedAtMs });
+  }
+
+  private async scanDirectory({ target }: Volume, directory: string): Promise<void> {
+    const { files } = await this.services.engine.executeCommand('listRecordings', { directory });
+    if (files.length === 0) return;
+    const knownPaths = new Set(listFragmentPaths(this.services.database));
+    for (const { path } of files) {
+      if (knownPaths.has(path) || !this.isAccessible(path)) continue;
+      await this.runStep(`Importing ${path}`, () => importFile(this.services, path, target));
+    }
+  }
+
+  /** A hash marks a fragment as final, so a failed step is tried again at the next maintenance. */
+  private scheduleMaintenance(): void {
+    this.scheduleStep('Fragment maintenance', async () => {
+      for (const { id, path } of listUnhashedFragments(this.services.database)) {
+        if (!this.isAccessible(path)) continue;
+        await this.runStep(`Completing ${path}`, () => completeFragment(this.services, id));
+      }
+    });
+  }
+
+  private isAccessible(path: string): boolean {
+    return path !== this.openPath && this.isMounted(path);
+  }
+
+  private scheduleStep(description: string, step: () => Promise<void>): void {
+    void this.queue.enqueueTask(() => this.runStep(description, step));
+  }
+
+  /** Logs a failure instead of rejecting, so that one bad file never blocks the others. */
+  private async runStep(description: string, step: () => Promise<void> | void): Promise<void> {
+    try {
+      await step();
+      this.incrementRevision();
+    } catch (error) {
+      console.warn(`${description} failed: ${String(error)}`);
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import { appendFragmentEntry } from '../journal/fragment-entries';
+import type { Services } from '../services';
+import type { SessionController } from '../session/types';
+import type { FragmentCatalog } from './fragment-catalog';
+import {
+  deleteFragmentRow,
+  getFragmentById,
+  listDateGroups,
+  listHourFragments,
+  listHourGroups,
+} from './fragment-repository';
+import { findRootDirectory } from './paths';
+import type { Fragment, ListedFragment, RecordingsController } from './types';
+
+export function createRecordingsController(
+  services: Services,
+  catalog: FragmentCatalog,
+  session: SessionController,
+): RecordingsController {
+  const { database, device, engine } = services;
+
+  function describeFragment(fragment: Fragment): ListedFragment {
+    const { sessionId, state } = session.store.getState();
+    const inRunningSession = sessionId !== null && fragment.sessionId === sessionId && state !== 'ended';
+    const absent = !catalog.isMounted(fragment.path);
+    return { ...fragment, absent, deletable: !absent && !inRunningSession };
+  }
+
+  function getFragment(fragmentId: string): ListedFragment | null {
+    const fragment = getFragmentById(database, fragmentId);
+    return fragment && describeFragment(fragment);
+  }
+
+  function getMountedFragment(fragmentId: string): ListedFragment {
+    const fragment = getFragment(fragmentId);
+    if (!fragment) throw new Error(`No fragment has the id ${fragmentId}`);
+    if (fragment.absent) throw new Error(`The volume of ${fragment.path} is not mounted`);
+    return fragment;
+  }
+
+  /** The root directory of the newest fragment, unless there is none or it is absent. */
+  function findLatestRootDirectory(): string | undefined {
+    const date = listDateGroups(database)[0];
+    const hour = date && listHourGroups(database, date.key).at(-1);
+    const fragment = hour && listHourFragments(database, hour.key).at(-1);
+    return fragment && findRootDirectory(catalog.volumes, fragment.path);
+  }
+
+  async function prepareInternalDirectory(): Promise<string> {
+    const volume = catalog.volumes.find(({ target }) => target === 'internal');
+    if (!volume) throw new Error('Internal storage is not mounted');
+    await engine.executeCommand('prepareDirectory', { directory: volume.publicDirectory });
+    return volume.publicDirectory;
+  }
+
+  return {
+    store: catalog.store,
+    listDates: () => listDateGroups(database),
+    listHours: (date) => listHourGroups(database, date),
+    listFragments: (hourFolder) => listHourFragments(database, hourFolder).map(describeFragment),
+    getFragment,
+    waitUntilIdle: () => catalog.waitUntilIdle(),
+
+    async playFragment(fragmentId) {
+      return device.playVideo(getMountedFragment(fragmentId).path);
+    },
+
+    async shareFragment(fragmentId) {
+      const fragment = getMountedFragment(fragmentId);
+      await services.shareFile(fragment.path, 'video/mp4');
+      appendFragmentEntry(services, 'fragmentShared', fragment);
+    },
+
+    async deleteFragment(fragmentId) {
+      const fragment = getMountedFragment(fragmentId);
+      if (!fragment.deletable) throw new Error(`${fragment.path} belongs to the running session`);
+      // The file goes first: on a full disk, the database cannot commit until space is freed.
+      await engine.executeCommand('deleteFile', { path: fragment.path });
+      database.transaction((transaction) => {
+        deleteFragmentRow(transaction, fragment);
+        appendFragmentEntry({ database: transaction, device }, 'fragmentDeleted', fragment);
+      });
+      catalog.incrementRevision();
+    },
+
+    async openRootDirectory() {
+      const path = findLatestRootDirectory() ?? (await prepareInternalDirectory());
+      return { opened: await device.openDirectory(path), path };
+    },
+  };
+}

@@ -1,0 +1,93 @@
+/**
+ * The journal records gaps in the footage, which differ from the REC badge: a stalled disk loses
+ * nothing while the engine's queue holds the frames, and neither may a move to the fallback.
+ */
+import type { RecordingInterruptionCause } from '../../journal/types';
+import type { SessionCommand } from '../commands';
+import { MIN_RECORDING_GAP_MS } from '../constants';
+import type { SessionEvent } from '../events';
+import type { SessionModel } from '../model';
+import { createJournalCommand } from './journal';
+import { estimateLastActivityMs } from './tracks';
+
+export function applyRecordingJournalRules(
+  session: SessionModel,
+  event: SessionEvent,
+): SessionCommand[] {
+  const { fragment } = session.recorder;
+  switch (event.type) {
+    case 'fragmentOpened':
+      return beginFragment(session, event.fragment.path, event.fragment.startMonotonicMs);
+    case 'fragmentClosed':
+      if (fragment?.path === event.fragment.path) {
+        fragment.endMonotonicMs = fragment.startMonotonicMs + event.fragment.durationMs;
+      }
+      return [];
+    case 'storageFailed':
+      if (event.error.cause !== 'overflow') return [];
+      return journalInterruption(session, session.eventTime.monotonicMs, 'overflow');
+    case 'statusChanged':
+      return journalStart(session);
+    case 'tick':
+      return updateRecordingJournal(session);
+    default:
+      return [];
+  }
+}
+
+/** Interruptions wait for a tick, by which time a gapless fallback has opened its fragment. */
+export function updateRecordingJournal(session: SessionModel): SessionCommand[] {
+  const { active, fault, fragment } = session.recorder;
+  if (active) return journalStart(session);
+  if (!fragment) {
+    return fault ? journalInterruption(session, session.startTime.monotonicMs, fault) : [];
+  }
+  if (fragment.endMonotonicMs !== null) {
+    return journalInterruption(session, fragment.endMonotonicMs, fault ?? 'captureLost');
+  }
+  const { video, audio } = session.capture;
+  if (video === 'active' || audio === 'active') return [];
+  return journalInterruption(session, estimateLastActivityMs(session), 'captureLost');
+}
+
+function beginFragment(
+  session: SessionModel,
+  path: string,
+  startMonotonicMs: number,
+): SessionCommand[] {
+  const { recorder } = session;
+  const previousEndMs = recorder.fragment?.endMonotonicMs ?? startMonotonicMs;
+  recorder.fragment = { path, startMonotonicMs, endMonotonicMs: null };
+  const commands =
+    startMonotonicMs - previousEndMs >= MIN_RECORDING_GAP_MS
+      ? journalInterruption(session, previousEndMs, recorder.fault ?? 'captureLost')
+      : [];
+  return [...commands, ...journalStart(session)];
+}
+
+function journalStart(session: SessionModel): SessionCommand[] {
+  const { recorder } = session;
+  const { active, fragment, journaled } = recorder;
+  if (journaled?.recording || !active || fragment?.endMonotonicMs !== null) return [];
+
+  const resumedInSameFragment = fragment.startMonotonicMs < (journaled?.monotonicMs ?? -Infinity);
+  const monotonicMs = resumedInSameFragment
+    ? session.eventTime.monotonicMs
+    : fragment.startMonotonicMs;
+  recorder.journaled = { recording: true, monotonicMs };
+  return [createJournalCommand(session, 'recordingStarted', { monotonicMs })];
+}
+
+function journalInterruption(
+  session: SessionModel,
+  lastFrameMonotonicMs: number,
+  cause: RecordingInterruptionCause,
+): SessionCommand[] {
+  const { recorder } = session;
+  if (recorder.journaled?.recording === false) return [];
+
+  const { monotonicMs: startedMs } = recorder.journaled ?? session.startTime;
+  const monotonicMs = Math.max(lastFrameMonotonicMs, startedMs);
+  recorder.journaled = { recording: false, monotonicMs };
+  return [createJournalCommand(session, 'recordingInterrupted', { monotonicMs, cause })];
+}

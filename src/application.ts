@@ -1,10 +1,17 @@
 import type { i18n } from 'i18next';
 
-import type { HandOverController } from './hand-over/types';
+import { migrateDatabase } from './database/migrate-database';
+import { createI18n } from './i18n/create-i18n';
+import { createPermissionsController } from './permissions/permissions-controller';
 import type { PermissionsController } from './permissions/types';
+import { FragmentCatalog } from './recordings/fragment-catalog';
+import { createRecordingsController } from './recordings/recordings-controller';
 import type { RecordingsController } from './recordings/types';
 import type { Services } from './services';
+import { recoverFromExit } from './session/recovery';
+import { createSessionController } from './session/session-controller';
 import type { SessionController } from './session/types';
+import { createSetupController } from './setup/setup-controller';
 import type { SetupController } from './setup/types';
 
 /** All of the app below the screens. It is created once for each process and outlives React. */
@@ -15,5 +22,23 @@ export interface Application {
   setup: SetupController;
   session: SessionController;
   recordings: RecordingsController;
-  handOver: HandOverController;
+}
+
+/** Resolves once an unclean exit has been recovered. Scanning and hashing go on afterwards. */
+export async function createApplication(services: Services): Promise<Application> {
+  await migrateDatabase(services.database);
+  const i18n = createI18n(services.getLanguageTags());
+  const catalog = new FragmentCatalog(services);
+  const [permissions, setup] = await Promise.all([
+    createPermissionsController(services),
+    createSetupController(services),
+    catalog.loadVolumes(),
+  ]);
+
+  const sessionDependencies = { services, i18n, permissions, setup, catalog };
+  await recoverFromExit(sessionDependencies);
+  const session = createSessionController(sessionDependencies);
+  const recordings = createRecordingsController(services, catalog, session);
+  catalog.scheduleScan();
+  return { services, i18n, permissions, setup, session, recordings };
 }

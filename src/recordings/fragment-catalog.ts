@@ -65,7 +65,9 @@ export class FragmentCatalog {
     return this.queue.enqueueTask(async () => {
       for (const fragment of listUnhashedFragments(this.services.database)) {
         if (fragment.status !== 'writing' || !this.isMounted(fragment.path)) continue;
-        await this.runStep(`Repairing ${fragment.path}`, () => repairFragment(this.services, fragment));
+        await this.runStep(`Repairing ${fragment.path}`, () =>
+          repairFragment(this.services, fragment),
+        );
       }
     });
   }
@@ -93,7 +95,12 @@ export class FragmentCatalog {
 
     this.scheduleMaintenance();
     const status = finalized ? 'closed' : 'writing';
-    saveFragment(this.services.database, { ...fragment, ...getFileFields(closed), status, continuedAtMs });
+    saveFragment(this.services.database, {
+      ...fragment,
+      ...getFileFields(closed),
+      status,
+      continuedAtMs,
+    });
   }
 
   private async scanDirectory({ target }: Volume, directory: string): Promise<void> {

@@ -19,9 +19,15 @@ export function createRecordingsController(
 ): RecordingsController {
   const { database, device, engine } = services;
 
+  session.store.subscribe(({ state }) => {
+    // The session's fragments have become deletable.
+    if (state === 'ended') catalog.incrementRevision();
+  });
+
   function describeFragment(fragment: Fragment): ListedFragment {
     const { sessionId, state } = session.store.getState();
-    const inRunningSession = sessionId !== null && fragment.sessionId === sessionId && state !== 'ended';
+    const inRunningSession =
+      sessionId !== null && fragment.sessionId === sessionId && state !== 'ended';
     const absent = !catalog.isMounted(fragment.path);
     return { ...fragment, absent, deletable: !absent && !inRunningSession };
   }

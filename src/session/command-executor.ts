@@ -89,19 +89,29 @@ export class CommandExecutor {
       case 'stopEngine':
         return catalog.trackRecorderStop(engine.executeCommand('stopSession', {}));
       case 'connect':
-        return engine.executeCommand('connect', buildConnectParameters(session, credentials, command));
+        return engine.executeCommand(
+          'connect',
+          buildConnectParameters(session, credentials, command),
+        );
       case 'disconnect':
       case 'stopRecording':
         return engine.executeCommand(command.type, {});
       case 'startRecording':
-        return engine.executeCommand('startRecording', buildRecordingParameters(session, command.directories));
+        return engine.executeCommand(
+          'startRecording',
+          buildRecordingParameters(session, command.directories),
+        );
       case 'releaseDirectory':
         return engine.executeCommand('releaseDirectory', { directory: command.directory });
 
       case 'startCapture':
-        return this.captureQueue.enqueueTask(() => device.startCapture(buildCaptureConfig(session)));
+        return this.captureQueue.enqueueTask(() =>
+          device.startCapture(buildCaptureConfig(session)),
+        );
       case 'updateCamera':
-        return this.captureQueue.enqueueTask(() => device.updateCamera(session.capture.cameraSettings));
+        return this.captureQueue.enqueueTask(() =>
+          device.updateCamera(session.capture.cameraSettings),
+        );
       case 'finishCapture':
         return this.captureQueue
           .enqueueTask(() => device.stopCapture())

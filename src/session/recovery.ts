@@ -70,7 +70,11 @@ function closeSession(database: Database, session: Session, permissionRevoked: b
     return;
   }
   database.transaction((transaction) => {
-    saveSession(transaction, { ...session, state: permissionRevoked ? 'ended' : 'crashed', endedAt });
+    saveSession(transaction, {
+      ...session,
+      state: permissionRevoked ? 'ended' : 'crashed',
+      endedAt,
+    });
     appendJournalEntry(transaction, {
       sessionId: session.id,
       kind: permissionRevoked ? 'sessionEnded' : 'sessionCrashed',

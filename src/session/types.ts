@@ -73,12 +73,12 @@ export type Notice =
   | { kind: 'sdCardRemoved' | 'sdCardFull' | 'sdCardFailed' | 'recordingResumed' | 'clockChanged' };
 
 export interface Outage {
-    startedAtMonotonicMs: number;
-    /** The number of the pending or running attempt of this outage, from 1. */
-    attemptCount: number;
-    /** Null while an attempt runs, and after an explicit refusal. */
-    nextRetryAtMonotonicMs: number | null;
-    lastFailure: LinkFailure;
+  startedAtMonotonicMs: number;
+  /** The number of the pending or running attempt of this outage, from 1. */
+  attemptCount: number;
+  /** Null while an attempt runs, and after an explicit refusal. */
+  nextRetryAtMonotonicMs: number | null;
+  lastFailure: LinkFailure;
 }
 
 /** What screens read of the session. A field keeps its identity until its value changes. */

@@ -12,7 +12,8 @@ export function applyCaptureRules(session: SessionModel, event: SessionEvent): S
 
   switch (event.type) {
     case 'commandSettled':
-      if (event.command.type === 'startCapture') capture.phase = event.failed ? 'failed' : 'started';
+      if (event.command.type === 'startCapture')
+        capture.phase = event.failed ? 'failed' : 'started';
       return [];
     case 'tick':
       return capture.phase === 'failed' ? startCapture(session) : [];
@@ -49,7 +50,9 @@ function updateCamera(session: SessionModel, cameraSettings: CameraSettings): Se
   capture.cameraSettings = cameraSettings;
   const commands: SessionCommand[] = capture.phase === 'idle' ? [] : [{ type: 'updateCamera' }];
   if (previousSettings.camera !== cameraSettings.camera) {
-    commands.push(createJournalCommand(session, 'cameraSwitched', { detail: cameraSettings.camera }));
+    commands.push(
+      createJournalCommand(session, 'cameraSwitched', { detail: cameraSettings.camera }),
+    );
   }
   return commands;
 }

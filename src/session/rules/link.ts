@@ -47,7 +47,9 @@ function applyLinkStatus(session: SessionModel, status: EngineStatus): SessionCo
   if (!isCurrentAttempt(session, status.attemptId)) return [];
   const { outage } = session.link;
   if (outage && status.linkState === 'connecting') outage.nextRetryAtMonotonicMs = null;
-  return status.linkState === 'live' && session.state !== 'live' ? enterLiveState(session, status) : [];
+  return status.linkState === 'live' && session.state !== 'live'
+    ? enterLiveState(session, status)
+    : [];
 }
 
 function enterLiveState(session: SessionModel, status: EngineStatus): SessionCommand[] {
@@ -78,7 +80,8 @@ function reconcileLink(
   random: number,
 ): SessionCommand[] {
   if (session.link.connectPending) return [];
-  if (session.state === 'recordingOnly') return linkState === 'idle' ? [] : [{ type: 'disconnect' }];
+  if (session.state === 'recordingOnly')
+    return linkState === 'idle' ? [] : [{ type: 'disconnect' }];
 
   const stateMatches = session.state === 'live' ? linkState === 'live' : linkState !== 'idle';
   if (stateMatches && attemptId === session.link.attemptId) return [];

@@ -87,7 +87,9 @@ export function endLiveInterval({ link }: SessionModel, monotonicMs: number): vo
 
 /** Total live time up to `monotonicMs`. */
 export function getLiveMs(link: SessionModel['link'], monotonicMs: number): number {
-  return link.completedLiveMs + Math.max(0, monotonicMs - (link.liveSinceMonotonicMs ?? monotonicMs));
+  return (
+    link.completedLiveMs + Math.max(0, monotonicMs - (link.liveSinceMonotonicMs ?? monotonicMs))
+  );
 }
 
 function getRetryDelayMs(backoffCount: number, random: number): number {

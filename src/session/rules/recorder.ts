@@ -14,7 +14,10 @@ export function applyRecorderRules(session: SessionModel, event: SessionEvent): 
     directories?.directory !== recorder.request?.directory ||
     directories?.fallbackDirectory !== recorder.request?.fallbackDirectory;
   if (changed) {
-    recorder.request = directories && { ...directories, monotonicMs: session.eventTime.monotonicMs };
+    recorder.request = directories && {
+      ...directories,
+      monotonicMs: session.eventTime.monotonicMs,
+    };
     recorder.failed = false;
   }
 

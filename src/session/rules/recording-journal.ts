@@ -46,7 +46,7 @@ export function updateRecordingJournal(session: SessionModel): SessionCommand[] 
     return journalInterruption(session, fragment.endMonotonicMs, fault ?? 'captureLost');
   }
   const { video, audio } = session.capture;
-  if (video === 'active' || audio === 'active') return [];
+  if (video.state === 'active' || audio.state === 'active') return [];
   return journalInterruption(session, estimateLastActivityMs(session), 'captureLost');
 }
 

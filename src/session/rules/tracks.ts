@@ -30,7 +30,11 @@ function updateTrack(session: SessionModel, track: Track, active: boolean): Sess
   const { state, sinceMonotonicMs } = session.capture[track];
   if (active) return markTrackActive(session, track);
   if (state === 'active') {
-    return markTrackLost(session, track, Math.max(estimateLastActivityMs(session), sinceMonotonicMs));
+    return markTrackLost(
+      session,
+      track,
+      Math.max(estimateLastActivityMs(session), sinceMonotonicMs),
+    );
   }
   if (getElapsedMs(session) < STARTUP_TIMEOUT_MS) return [];
   return markTrackLost(session, track, sinceMonotonicMs);

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { sendPhoneCommand } from '../phone/phone-commands';
+import { useSystemState } from '../phone/system-state';
+import { Group } from './controls';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const FAST_FORWARD_MINUTES = [1, 10, 25];
+
+export function TimeGroup(): ReactNode {
+  const remainingMinutes = useSystemState((state) =>
+    Math.ceil(state.fastForwardRemainingMs / MINUTE_MS),
+  );
+  const offsetMinutes = useSystemState((state) => Math.round(state.clockOffsetMs / MINUTE_MS));
+
+  return (
+    <Group title="Time">
+      <label className="row">
+        Fast-forward
+        <output>{remainingMinutes > 0 ? `${remainingMinutes} min left` : 'Off'}</output>
+      </label>
+      <div className="buttons">
+        {FAST_FORWARD_MINUTES.map((minutes) => (
+          <button
+            key={minutes}
+            aria-label={`Fast-forward ${minutes} min`}
+            onClick={() =>
+              sendPhoneCommand({ name: 'fastForward', durationMs: minutes * MINUTE_MS })
+            }
+          >
+            {minutes} min
+          </button>
+        ))}
+      </div>
+      <label className="row">
+        Phone’s clock
+        <output>{formatOffset(offsetMinutes)}</output>
+      </label>
+      <div className="buttons">
+        <button onClick={() => shiftClock(-HOUR_MS)}>−1 h</button>
+        <button onClick={() => shiftClock(HOUR_MS)}>+1 h</button>
+        <button onClick={() => shiftClock(-useSystemState.getState().clockOffsetMs)}>Now</button>
+      </div>
+    </Group>
+  );
+}
+
+function shiftClock(offsetMs: number): void {
+  sendPhoneCommand({ name: 'shiftClock', offsetMs });
+}
+
+function formatOffset(minutes: number): string {
+  if (minutes === 0) return 'On time';
+  return minutes > 0 ? `${minutes} min ahead` : `${-minutes} min behind`;
+}

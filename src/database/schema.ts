@@ -115,3 +115,20 @@ export const journalEntries = sqliteTable(
   },
   (table) => [index('journal_entries_session_id').on(table.sessionId)],
 );
+
+/** One row for each version of a booth day's hand-over. */
+export const handOvers = sqliteTable('hand_overs', {
+  id: integer('id').primaryKey(),
+  /** The id of the day's first session. */
+  dayId: text('day_id').notNull(),
+  version: integer('version').notNull(),
+  preparedAt: text('prepared_at').notNull(),
+  fingerprint: text('fingerprint').notNull(),
+  directory: text('directory').notNull(),
+  copySources: text('copy_sources', { mode: 'json' })
+    .$type<{ storageTarget: StorageTarget; directory: string }[]>()
+    .notNull(),
+  faultyFileCount: integer('faulty_file_count').notNull(),
+  journalEntryCount: integer('journal_entry_count').notNull(),
+  journalCsv: text('journal_csv').notNull(),
+});

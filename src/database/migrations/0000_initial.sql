@@ -38,6 +38,19 @@ CREATE UNIQUE INDEX `fragments_path_unique` ON `fragments` (`path`);--> statemen
 CREATE INDEX `fragments_session_id` ON `fragments` (`session_id`);--> statement-breakpoint
 CREATE INDEX `fragments_hour_folder` ON `fragments` (`hour_folder`);--> statement-breakpoint
 CREATE INDEX `fragments_unhashed` ON `fragments` (`status`) WHERE "fragments"."sha256" is null;--> statement-breakpoint
+CREATE TABLE `hand_overs` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`day_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`prepared_at` text NOT NULL,
+	`fingerprint` text NOT NULL,
+	`directory` text NOT NULL,
+	`copy_sources` text NOT NULL,
+	`faulty_file_count` integer NOT NULL,
+	`journal_entry_count` integer NOT NULL,
+	`journal_csv` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `journal_entries` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`session_id` text NOT NULL,

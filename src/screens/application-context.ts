@@ -21,8 +21,17 @@ export function useSessionStatus<Value>(selector: (status: SessionStatus) => Val
   return useStore(useApplication().session.store, selector);
 }
 
+export function useSessionRunning(): boolean {
+  return useSessionStatus(({ state }) => !['idle', 'ended', 'crashed'].includes(state));
+}
+
 export function useSetupState<Value>(selector: (state: SetupState) => Value): Value {
   return useStore(useApplication().setup.store, selector);
+}
+
+/** Renders the caller again whenever stored fragments change. */
+export function useRecordingsRevision(): number {
+  return useStore(useApplication().recordings.store, (state) => state.revision);
 }
 
 function useRequiredContext<Value>(context: Context<Value | null>): Value {

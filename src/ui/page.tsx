@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { type Edges, SafeAreaView } from 'react-native-safe-area-context';
 
 import { PageHeader, type PageHeaderProps } from './page-header';
 import { colors, sizes, spacing } from './theme';
 
 /** Keeps its children clear of system bars and cut-outs, and centers them on a tablet. */
-export function PageFrame({ children }: PropsWithChildren): ReactNode {
+export function PageFrame({ edges, children }: PropsWithChildren<{ edges?: Edges }>): ReactNode {
   return (
-    <SafeAreaView style={styles.safeArea}>
+    <SafeAreaView edges={edges} style={styles.safeArea}>
       <View style={styles.frame}>{children}</View>
     </SafeAreaView>
   );

@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, gap: spacing.xs },
+  field: { gap: spacing.xs },
   group: {
     flexDirection: 'row',
     borderWidth: 1,

@@ -2,8 +2,13 @@ import { link } from './link';
 
 /** A banner reads: the title, then what is still safe (if it is), then the advice. */
 export const alerts = {
-  stillRecording: 'Still recording.',
-  stillLive: 'Still streaming.',
+  unaffected: {
+    recording: 'Still recording.',
+    stream: 'Still streaming.',
+    video: 'The picture continues.',
+    audio: 'The sound continues.',
+  },
+  underOneMinute: 'under a minute',
   nothingCaptured: {
     title: 'Nothing is being streamed or recorded',
     advice: 'Tell your supervisor now. The app keeps trying.',
@@ -27,7 +32,7 @@ export const alerts = {
   },
   notLive: {
     title: 'Not live for {{duration}}.',
-    advice: 'The app reconnects by itself.',
+    advice: 'The app reconnects by itself. {{linkAdvice}}',
   },
   audioLost: {
     title: 'No sound from the microphone',
@@ -54,6 +59,10 @@ export const notices = {
   },
   sdCardRemoved: { title: 'SD card removed', advice: 'Recording continues on internal storage.' },
   sdCardFull: { title: 'SD card is full', advice: 'Recording continues on internal storage.' },
+  sdCardFailed: {
+    title: 'SD card cannot be written',
+    advice: 'Recording continues on internal storage.',
+  },
   recordingResumed: { title: 'Recording has resumed', advice: 'There is nothing more to do.' },
   clockChanged: {
     title: 'The phone’s clock changed',

@@ -3,11 +3,11 @@ export const home = {
   booth: 'AC {{acNumber}} · PS {{psNumber}}{{psSuffix}}',
   savedProfile: 'Saved profile',
   server: 'Server',
-  streamingOff: 'Record only',
   video: 'Video',
   storage: 'Storage',
   lastSession: 'Last session',
   openSummary: 'Open summary',
+  liveFor: 'Live for {{duration}}',
   noSession: 'No broadcast yet. Open Preflight to check the picture and start.',
   recovery_one: 'Previous session ended unexpectedly — {{count}} fragment recovered',
   recovery_other: 'Previous session ended unexpectedly — {{count}} fragments recovered',
@@ -16,8 +16,8 @@ export const home = {
 
 export const summary = {
   title: 'Session summary',
-  started: 'Started',
-  ended: 'Ended',
+  started: 'Started {{date}}',
+  ended: 'Ended {{date}}',
   liveTime: 'Total live time',
   reconnects: 'Reconnects',
   fragments: 'Fragments',

@@ -7,7 +7,7 @@ export const link: Record<LinkFailureCause, { title: string; advice: string }> =
   },
   refused: {
     title: 'The server refused the stream',
-    advice: 'It gave no reason. Check the stream key.',
+    advice: 'The server gave no reason. Check the stream key.',
   },
   nameNotFound: {
     title: 'Server name not found',

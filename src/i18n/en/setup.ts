@@ -49,6 +49,7 @@ export const setup = {
   testing: 'Testing the connection…',
   testPassed: 'OK',
   testPassedDetail: 'The server accepts this stream.',
+  technicalDetail: 'For your administrator: {{message}}',
   testFailed: 'The test could not run. Try again.',
   saveFailed: 'Nothing was saved. What you typed is still here, so try again.',
 };

@@ -2,8 +2,13 @@ import type { en } from '../en';
 import { link } from './link';
 
 export const alerts: typeof en.alerts = {
-  stillRecording: 'रिकॉर्डिंग जारी है।',
-  stillLive: 'स्ट्रीमिंग जारी है।',
+  unaffected: {
+    recording: 'रिकॉर्डिंग जारी है।',
+    stream: 'स्ट्रीमिंग जारी है।',
+    video: 'तस्वीर जारी है।',
+    audio: 'आवाज़ जारी है।',
+  },
+  underOneMinute: 'कुछ सेकंड',
   nothingCaptured: {
     title: 'न प्रसारण हो रहा है, न रिकॉर्डिंग',
     advice: 'पर्यवेक्षक को तुरंत बताएँ। ऐप कोशिश करता रहेगा।',
@@ -27,7 +32,7 @@ export const alerts: typeof en.alerts = {
   },
   notLive: {
     title: '{{duration}} से लाइव नहीं है।',
-    advice: 'ऐप अपने आप फिर जुड़ेगा।',
+    advice: 'ऐप अपने आप फिर जुड़ेगा। {{linkAdvice}}',
   },
   audioLost: {
     title: 'माइक्रोफ़ोन से आवाज़ नहीं आ रही',
@@ -54,6 +59,7 @@ export const notices: typeof en.notices = {
   },
   sdCardRemoved: { title: 'SD कार्ड निकाला गया', advice: 'रिकॉर्डिंग फ़ोन के स्टोरेज में जारी है।' },
   sdCardFull: { title: 'SD कार्ड भर गया', advice: 'रिकॉर्डिंग फ़ोन के स्टोरेज में जारी है।' },
+  sdCardFailed: { title: 'SD कार्ड में सेव नहीं हो रहा', advice: 'रिकॉर्डिंग फ़ोन के स्टोरेज में जारी है।' },
   recordingResumed: { title: 'रिकॉर्डिंग फिर शुरू हो गई', advice: 'अब कुछ करने की ज़रूरत नहीं है।' },
   clockChanged: {
     title: 'फ़ोन की घड़ी बदल गई',

@@ -5,11 +5,11 @@ export const home: typeof en.home = {
   booth: 'AC {{acNumber}} · PS {{psNumber}}{{psSuffix}}',
   savedProfile: 'सेव की गई प्रोफ़ाइल',
   server: 'सर्वर',
-  streamingOff: 'केवल रिकॉर्डिंग',
   video: 'वीडियो',
   storage: 'स्टोरेज',
   lastSession: 'पिछला सत्र',
   openSummary: 'सारांश खोलें',
+  liveFor: '{{duration}} लाइव',
   noSession: 'अभी कोई प्रसारण नहीं हुआ। तस्वीर जाँचकर शुरू करने के लिए पूर्व-जाँच खोलें।',
   recovery_one: 'पिछला सत्र अचानक बंद हुआ — {{count}} खंड वापस मिला',
   recovery_other: 'पिछला सत्र अचानक बंद हुआ — {{count}} खंड वापस मिले',
@@ -18,8 +18,8 @@ export const home: typeof en.home = {
 
 export const summary: typeof en.summary = {
   title: 'सत्र का सारांश',
-  started: 'शुरू',
-  ended: 'समाप्त',
+  started: 'शुरू: {{date}}',
+  ended: 'समाप्त: {{date}}',
   liveTime: 'कुल लाइव समय',
   reconnects: 'कनेक्शन टूटा',
   fragments: 'खंड',

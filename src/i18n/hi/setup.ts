@@ -46,6 +46,7 @@ export const setup: typeof en.setup = {
   testing: 'कनेक्शन की जाँच हो रही है…',
   testPassed: 'ठीक है',
   testPassedDetail: 'सर्वर यह स्ट्रीम स्वीकार करता है।',
+  technicalDetail: 'एडमिनिस्ट्रेटर के लिए: {{message}}',
   testFailed: 'जाँच नहीं हो सकी। फिर कोशिश करें।',
   saveFailed: 'कुछ भी सेव नहीं हुआ। आपका लिखा हुआ यहीं है, फिर कोशिश करें।',
 };

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { MaxFontScaleContext } from '../../ui/text';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../ui/theme';
+import { ConnectionBadge } from './connection-badge';
+import { MetricsReadouts } from './metrics-readouts';
+import { RecordingBadge } from './recording-badge';
+
+export function SessionStatusBar(): ReactNode {
+  return (
+    <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
+        <View style={styles.content}>
+          <View style={styles.badges}>
+            <ConnectionBadge />
+            <RecordingBadge />
+          </View>
+          <MetricsReadouts />
+        </View>
+      </SafeAreaView>
+    </MaxFontScaleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.scrim },
+  content: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  badges: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,8 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import type { TFunction } from 'i18next';
 
+import { BYTES_PER_GB } from '../session/constants';
+
 const BYTES_PER_MB = 1e6;
-const BYTES_PER_GB = 1e9;
 
 /** The two largest units, without a trailing zero: "11 h 5 min", "10 min", "42 s". */
 export function formatDuration(t: TFunction, durationSec: number): string {

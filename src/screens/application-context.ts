@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Application } from '../application';
 import type { CameraViews } from '../camera-views';
+import { isRunning } from '../session/reduce-session';
 import type { SessionStatus } from '../session/types';
 import type { SetupState } from '../setup/types';
 
@@ -22,7 +23,7 @@ export function useSessionStatus<Value>(selector: (status: SessionStatus) => Val
 }
 
 export function useSessionRunning(): boolean {
-  return useSessionStatus(({ state }) => !['idle', 'ended', 'crashed'].includes(state));
+  return useSessionStatus(isRunning);
 }
 
 export function useSetupState<Value>(selector: (state: SetupState) => Value): Value {

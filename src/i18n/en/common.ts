@@ -17,6 +17,11 @@ export const common = {
     keep: 'Keep editing',
     confirm: 'Discard',
   },
+  startupError: {
+    title: 'The app could not start',
+    hint: 'Your recordings are safe. If the phone’s storage is full, free some space and try again.',
+    retry: 'Try again',
+  },
   screenError: {
     title: 'This screen could not be shown',
     sessionRunning: 'This has not stopped the broadcast or the recording. Do not close the app.',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFileName } from '../../recordings/fragment-path';
+import { getFileName } from '../../recordings/paths';
 import type { Fragment } from '../../recordings/types';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatByteSize, formatDuration, formatTimeOfDay } from '../../i18n/format';
-import { getFileName } from '../../recordings/fragment-path';
+import { getFileName } from '../../recordings/paths';
 import type { ListedFragment } from '../../recordings/types';
 import { IconButton } from '../../ui/icon-button';
 import { Play, Share2, Trash2 } from '../../ui/icons';

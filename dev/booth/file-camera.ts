@@ -54,7 +54,7 @@ export class FileCamera {
       ...this.clips.map((clip): Cursor => ({ clip, track: 'video', frameIndex: 0 })),
       { clip: this.recordingClip, track: 'audio', frameIndex: 0 },
     ];
-    this.host.writeVideo('recording', this.recordingClip.parameterSets, 0);
+    this.writeParameterSets(this.recordingClip);
     this.host.writeAudioConfig(this.recordingClip.audioSpecificConfig);
   }
 
@@ -112,10 +112,16 @@ export class FileCamera {
   private switchStreamClip(clip: Clip): void {
     if (clip === this.streamClip || !this.config?.streamingEnabled) return;
     this.streamClip = clip;
-    this.host.writeVideo('stream', clip.parameterSets, 0);
+    this.writeParameterSets(clip);
+  }
+
+  private writeParameterSets(clip: Clip): void {
+    for (const encoder of this.getEncoders(clip))
+      this.host.writeVideo(encoder, clip.parameterSets, 0);
   }
 
   private getEncoders(clip: Clip): VideoEncoderName[] {
+    if (this.clips.length === 1) return ['shared'];
     const encoders: VideoEncoderName[] = [];
     if (clip === this.recordingClip) encoders.push('recording');
     if (clip === this.streamClip) encoders.push('stream');

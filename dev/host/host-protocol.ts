@@ -6,7 +6,14 @@
  */
 import type { EngineEvents } from '../../modules/webcast';
 
-const MESSAGE_TYPES = ['clock', 'command', 'diskFault', 'video', 'audioConfig', 'audio'] as const;
+export const MESSAGE_TYPES = [
+  'clock',
+  'command',
+  'diskFault',
+  'video',
+  'audioConfig',
+  'audio',
+] as const;
 
 /** `shared` feeds both the recording and the stream. */
 export const VIDEO_ENCODERS = ['recording', 'stream', 'shared'] as const;

@@ -12,6 +12,8 @@ export interface LinkConditions {
 export interface LinkProxy {
   port: number;
   conditions: LinkConditions;
+  /** Resolves to the `performance.now()` of the first TCP connection or datagram. */
+  firstContactMs: Promise<number>;
   close(): Promise<void>;
 }
 

@@ -73,6 +73,7 @@ export async function startTcpProxy(options: LinkProxyOptions): Promise<LinkProx
   return {
     port: (listener.address() as AddressInfo).port,
     conditions,
+    firstContactMs: once(listener, 'connection').then(() => performance.now()),
     async close() {
       sockets.forEach((socket) => socket.destroy());
       await once(listener.close(), 'close');

@@ -56,6 +56,7 @@ export async function startUdpProxy(options: LinkProxyOptions): Promise<LinkProx
   return {
     port: listener.address().port,
     conditions,
+    firstContactMs: once(listener, 'message').then(() => performance.now()),
     async close() {
       closed = true;
       serverSocketsByClientPort.forEach((socket) => socket.close());

@@ -21,11 +21,13 @@ export type BoothFlags = Record<string, string | number | string[] | true | unde
 
 export type BoothProcess = ReturnType<typeof spawnBooth>;
 
-export function spawnBooth(flags: BoothFlags) {
+/** `commandPrefix` is a program that runs the booth, such as `ip netns exec NAME`. */
+export function spawnBooth(flags: BoothFlags, commandPrefix: string[] = []) {
   const args = Object.entries(flags).flatMap(([name, value = []]) =>
     value === true ? [`--${name}`] : [value].flat().map((item) => `--${name}=${item}`),
   );
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/booth/main.ts', ...args], {
+  const command = [...commandPrefix, process.execPath, '--import', 'tsx', 'dev/booth/main.ts'];
+  const child = spawn(command[0]!, [...command.slice(1), ...args], {
     cwd: PROJECT_DIRECTORY,
     detached: true,
   });

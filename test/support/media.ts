@@ -7,6 +7,8 @@ import { promisify } from 'node:util';
 import { findProgram } from '../../dev/prerequisites';
 
 const CLIP_DIRECTORY = path.resolve(__dirname, '../../target/clips');
+const TIMESCALE = 90_000;
+const KEEP_TIMESTAMPS = ['-enc_time_base:v', `1/${TIMESCALE}`, '-fps_mode', 'passthrough'];
 
 export interface ClipOptions {
   bitrateKbps?: number;
@@ -21,6 +23,8 @@ export interface ClipOptions {
 export interface Packet {
   ptsSec: number;
   dtsSec: number;
+  /** The byte offset in the file. */
+  position: number;
   sizeBytes: number;
   isKeyFrame: boolean;
   hash: string;
@@ -59,30 +63,38 @@ export async function createClip(options: ClipOptions = {}): Promise<string> {
   return clipPath;
 }
 
-/** Decodes every frame. Returns what FFmpeg reported, which is empty for a sound file. */
+/** Decodes every frame. Returns what FFmpeg reported, which is empty for a valid file. */
 export async function getDecodeErrors(mediaPath: string): Promise<string> {
-  const output = ['-enc_time_base', '1/90000', '-fps_mode', 'passthrough', '-f', 'null', '-'];
+  const output = [...KEEP_TIMESTAMPS, '-f', 'null', '-'];
   const { stderr } = await runProgram('ffmpeg', ['-i', mediaPath, ...output]);
   return stderr;
 }
 
-/** The MD5 of each decoded picture, in presentation order. */
+/** Each decoded picture's presentation time and MD5, in presentation order. */
+export async function decodePictures(mediaPath: string) {
+  const output = ['-an', ...KEEP_TIMESTAMPS, '-max_error_rate', '1', '-f', 'framemd5', '-'];
+  const { stdout } = await runProgram('ffmpeg', ['-copyts', '-i', mediaPath, ...output]);
+  return Array.from(stdout.matchAll(/^0,[^,]*,([^,]*),.*([0-9a-f]{32})$/gm), ([, pts, hash]) => ({
+    ptsSec: Number(pts) / TIMESCALE,
+    hash: hash!,
+  }));
+}
+
 export async function hashPictures(mediaPath: string): Promise<string[]> {
-  const output = ['-an', '-fps_mode', 'passthrough', '-f', 'framemd5', '-'];
-  const { stdout } = await runProgram('ffmpeg', ['-i', mediaPath, ...output]);
-  return stdout.match(/(?<=^0,.*)[0-9a-f]{32}$/gm) ?? [];
+  return (await decodePictures(mediaPath)).map((picture) => picture.hash);
 }
 
 /** One track's packets, in file order. */
 export async function readPackets(mediaPath: string, track: 'video' | 'audio'): Promise<Packet[]> {
   const { stdout } = await runProgram('ffprobe', [
     ...['-select_streams', track === 'video' ? 'v' : 'a', '-show_data_hash', 'MD5', '-of', 'json'],
-    ...['-show_entries', 'packet=pts_time,dts_time,size,flags,data_hash', mediaPath],
+    ...['-show_entries', 'packet=pts_time,dts_time,pos,size,flags,data_hash', mediaPath],
   ]);
-  type Field = 'pts_time' | 'dts_time' | 'size' | 'flags' | 'data_hash';
+  type Field = 'pts_time' | 'dts_time' | 'pos' | 'size' | 'flags' | 'data_hash';
   return JSON.parse(stdout).packets.map((packet: Record<Field, string>) => ({
     ptsSec: Number(packet.pts_time),
     dtsSec: Number(packet.dts_time),
+    position: Number(packet.pos),
     sizeBytes: Number(packet.size),
     isKeyFrame: packet.flags.startsWith('K'),
     hash: packet.data_hash,

@@ -13,6 +13,7 @@ const PRODUCT_NAMES = {
   openssl: 'OpenSSL',
   ip: 'iproute2',
   tc: 'iproute2',
+  unshare: 'util-linux',
   sha256sum: 'GNU coreutils',
 };
 

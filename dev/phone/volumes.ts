@@ -1,8 +1,7 @@
 import type { StorageTarget, Volume } from '../../modules/webcast';
+import { BYTES_PER_GB } from '../../src/session/constants';
 import type { HostClient } from '../host/host-client';
 import { useWorld } from './world';
-
-const BYTES_PER_GB = 1e9;
 
 export function listVolumes(storageDirectory: string): Volume[] {
   const { internalFreeGb, sdCardInserted, sdCardFreeGb } = useWorld.getState();

@@ -1,0 +1,21 @@
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect } from '@playwright/test';
+
+import type { DevServer } from '../../../dev/server/dev-server';
+
+/** The paths of a volume's fragments, oldest first. */
+export function listFragmentPaths(devServer: DevServer, volume: 'internal' | 'sd' = 'internal') {
+  const directory = path.join(devServer.storageDirectory, volume);
+  if (!existsSync(directory)) return [];
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter((name) => name.endsWith('.mp4'))
+    .map((name) => path.join(directory, name))
+    .sort();
+}
+
+export async function expectFileToGrow(filePath: string) {
+  const initialSizeBytes = statSync(filePath).size;
+  await expect.poll(() => statSync(filePath).size).toBeGreaterThan(initialSizeBytes);
+}

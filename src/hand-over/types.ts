@@ -1,4 +1,49 @@
+import type { StorageTarget } from '../../modules/webcast';
+import type { ElectionInfo } from '../setup/types';
+import type { BoothDay } from './timeline/types';
+
+/** A link to the route `/day/[sessionId]`. */
+export interface DayLink {
+  /** The day's first session. */
+  sessionId: string;
+  election: ElectionInfo;
+  startedAt: string;
+}
+
+/** A date directory that holds footage or hand-over files of the day. */
+export interface CopySource {
+  storageTarget: StorageTarget;
+  directory: string;
+}
+
+export interface HandOver {
+  dayId: string;
+  /** From 1. Each version has its own directory and fingerprint. */
+  version: number;
+  preparedAt: string;
+  /** The SHA-256 of `SHA256SUMS`, as 64 hexadecimal digits. */
+  fingerprint: string;
+  /** Holds the journal, `SHA256SUMS` and the report. */
+  directory: string;
+  copySources: CopySource[];
+  /** The number of the day's fragments that are not handed over intact. */
+  faultyFileCount: number;
+  /** If the day has more entries than this, something happened after `preparedAt`. */
+  journalEntryCount: number;
+  journalCsv: string;
+}
+
+/** A `sessionId` parameter is the id of any session of the booth day. */
 export interface HandOverController {
-  /** Writes the journal, `SHA256SUMS` and report of the booth day that `sessionId` belongs to. */
-  prepareHandOver(sessionId: string): Promise<{ directory: string; fingerprint: string }>;
+  /** The booth days that start, or have footage, on `date` (`YYYY-MM-DD`), oldest first. */
+  listDays(date: string): DayLink[];
+  getDay(sessionId: string): BoothDay | null;
+  /** The versions prepared so far, oldest first. */
+  listHandOvers(dayId: string): HandOver[];
+  /**
+   * Writes the journal, `SHA256SUMS` and the report. An unchanged day gets the same files again; a
+   * changed day gets a new version. Rejects while a session of the day runs.
+   */
+  prepareHandOver(sessionId: string): Promise<HandOver>;
+  shareReport(handOver: HandOver): Promise<void>;
 }

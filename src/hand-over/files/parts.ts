@@ -1,0 +1,50 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { formatFileNamePrefix } from '../../setup/overlay';
+import type { BoothDay } from '../timeline/types';
+import type { CopySource } from '../types';
+import { DIRECTORY_NAME_PREFIX, formatDirectoryName } from './file-names';
+import { isInManifest } from './file-status';
+import type { InventoryFile } from './inventory';
+
+/** The day's footage under one `Recordings` directory. A manifest cannot span two volumes. */
+export interface Part extends Pick<InventoryFile, 'storageTarget' | 'rootDirectory' | 'date'> {
+  files: InventoryFile[];
+}
+
+/** Each part's `date` is that of its first file. */
+export function splitIntoParts(files: InventoryFile[]): Part[] {
+  const partsByRoot = new Map<string, Part>();
+  for (const file of files.filter(({ status }) => isInManifest(status))) {
+    const { storageTarget, rootDirectory, date } = file;
+    const part = partsByRoot.get(rootDirectory) ?? { storageTarget, rootDirectory, date, files: [] };
+    part.files.push(file);
+    partsByRoot.set(rootDirectory, part);
+  }
+  return [...partsByRoot.values()];
+}
+
+export function getPartDirectory(
+  day: BoothDay,
+  part: Part,
+  numbers: { version: number; partNumber: number },
+): string {
+  const startTime = lightFormat(day.start.wallTimeMs, 'yyyyMMdd-HHmmss');
+  const stem = `${DIRECTORY_NAME_PREFIX}${formatFileNamePrefix(day.election)}_${startTime}`;
+  return `${part.rootDirectory}/${part.date}/${formatDirectoryName({ stem, ...numbers })}`;
+}
+
+/** Relative to the part's directory. It omits the part's own date, which a copy may rename. */
+export function getManifestPath(part: Part, file: InventoryFile): string {
+  return file.date === part.date
+    ? `..${file.relativePath.slice(file.date.length)}`
+    : `../../${file.relativePath}`;
+}
+
+export function listCopySources(part: Part): CopySource[] {
+  const dates = new Set([part.date, ...part.files.map((file) => file.date)]);
+  return [...dates].map((date) => ({
+    storageTarget: part.storageTarget,
+    directory: `${part.rootDirectory}/${date}`,
+  }));
+}

@@ -1,0 +1,77 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import type { i18n } from 'i18next';
+
+import type { RecordingsController } from '../recordings/types';
+import type { Services } from '../services';
+import { REPORT_FILE_NAME } from './files/file-names';
+import { isIntact } from './files/file-status';
+import { buildInventory } from './files/inventory';
+import { formatJournalCsv } from './files/journal-csv';
+import { listCopySources, type Part, splitIntoParts } from './files/parts';
+import { writeParts } from './files/write-parts';
+import { insertHandOver, listHandOvers } from './hand-over-repository';
+import { renderReport } from './report/report';
+import { listDayEntries } from './timeline/booth-day';
+import type { BoothDay } from './timeline/types';
+import type { HandOver } from './types';
+
+export interface HandOverDependencies {
+  services: Services;
+  i18n: i18n;
+  recordings: RecordingsController;
+}
+
+/** A version is stored only after its files are written, so an interrupted call can be repeated. */
+export async function prepareHandOver(
+  { services, i18n, recordings }: HandOverDependencies,
+  day: BoothDay,
+): Promise<HandOver> {
+  const { database, device, engine } = services;
+  const deviceInfo = await device.getDeviceInfo();
+  const inventory = await buildInventory(engine, recordings, day);
+  const journalCsv = formatJournalCsv(day, inventory, deviceInfo);
+  const [firstPart, ...otherParts] = splitIntoParts(inventory.files);
+  const parts: [Part, ...Part[]] = [firstPart ?? (await createEmptyPart(services, day)), ...otherParts];
+
+  // The journal lists every file with its hash, so an equal journal gives an equal fingerprint.
+  const storedVersions = listHandOvers(database, day.id);
+  const latestVersion = storedVersions.at(-1);
+  const equalVersion = latestVersion?.journalCsv === journalCsv ? latestVersion : null;
+  const version = equalVersion?.version ?? storedVersions.length + 1;
+
+  const handOver: HandOver = {
+    dayId: day.id,
+    version,
+    preparedAt: equalVersion?.preparedAt ?? new Date(device.readClock().wallTimeMs).toISOString(),
+    ...(await writeParts(engine, { day, version, parts, journalCsv })),
+    copySources: parts.flatMap(listCopySources),
+    faultyFileCount:
+      inventory.files.filter((file) => !isIntact(file.status)).length +
+      inventory.deletedFiles.length,
+    journalEntryCount: listDayEntries(day).length,
+    journalCsv,
+  };
+
+  const earlierVersions = storedVersions.filter((stored) => stored.version < version);
+  await engine.executeCommand('writeTextFile', {
+    path: `${handOver.directory}/${REPORT_FILE_NAME}`,
+    text: renderReport(i18n, { day, deviceInfo, inventory, handOver, earlierVersions }),
+  });
+  if (!equalVersion) insertHandOver(database, handOver);
+  return handOver;
+}
+
+/** A day without footage still has a journal and a report, which go to internal storage. */
+async function createEmptyPart({ device, engine }: Services, day: BoothDay): Promise<Part> {
+  const { volumes } = await device.getReadings();
+  const volume = volumes.find(({ target }) => target === 'internal');
+  if (!volume) throw new Error('readings.volumes has no internal volume');
+  const rootDirectory = await engine
+    .executeCommand('prepareDirectory', { directory: volume.publicDirectory })
+    .then(
+      () => volume.publicDirectory,
+      () => volume.appDirectory,
+    );
+  const date = lightFormat(day.start.wallTimeMs, 'yyyy-MM-dd');
+  return { storageTarget: 'internal', rootDirectory, date, files: [] };
+}

@@ -81,7 +81,7 @@ function removeTrailingSlashes(path: string): string {
   return /^.*[^/]/s.exec(path)?.[0] ?? '';
 }
 
-function convertDigitsToAscii(text: string): string {
+export function convertDigitsToAscii(text: string): string {
   return text.replace(/\p{Nd}/gu, (digit) => {
     const codePoint = digit.charCodeAt(0);
     const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);

@@ -97,7 +97,7 @@ export const handOver = {
   dayNotFound: 'This day is not on this phone',
   dayNotFoundHint: 'Go back and look for its footage in Recordings.',
   timeline: 'Timeline',
-  timelineHint: 'Tap a moment or a break to find its fragment.',
+  timelineHint: 'Tap a moment on the timeline to find its fragment.',
   sessionCount: '{{sessionCount}} sessions of this booth, shown as one day.',
   endedByCrash: 'The last session ended unexpectedly and was not resumed.',
   uptime: 'Uptime',

@@ -94,7 +94,7 @@ export const handOver: typeof en.handOver = {
   dayNotFound: 'यह दिन इस फ़ोन पर नहीं है',
   dayNotFoundHint: 'वापस जाकर इसकी फ़ुटेज रिकॉर्डिंग में देखें।',
   timeline: 'समयरेखा',
-  timelineHint: 'खंड ढूँढने के लिए किसी समय या रुकावट पर टैप करें।',
+  timelineHint: 'खंड ढूँढने के लिए समयरेखा में किसी समय पर टैप करें।',
   sessionCount: 'इस बूथ के {{sessionCount}} सत्र एक दिन के रूप में दिखाए गए हैं।',
   endedByCrash: 'आखिरी सत्र अचानक बंद हुआ और फिर शुरू नहीं किया गया।',
   uptime: 'लाइव रहा',

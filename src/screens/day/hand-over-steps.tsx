@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatFingerprint } from '../../hand-over/files/fingerprint';
+import { formatDateAndTime } from '../../hand-over/labels';
+import type { HandOver } from '../../hand-over/types';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Share2 } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { colors, sizes, spacing } from '../../ui/theme';
+import { runWithErrorToast } from '../../ui/toast';
+import { useApplication } from '../application-context';
+
+/** A computer shows a volume's name instead of this part of a path. */
+const MOUNT_POINT = /^\/storage\/(emulated\/\d+|[^/]+)/;
+
+export function HandOverSteps({ preparedHandOver }: { preparedHandOver: HandOver }): ReactNode {
+  const { t } = useTranslation();
+  const { handOver } = useApplication();
+  const { fingerprint, version, preparedAt, copySources, faultyFileCount } = preparedHandOver;
+  return (
+    <>
+      {faultyFileCount > 0 && (
+        <Banner
+          tone="warning"
+          title={t('handOver.faultyFiles', { count: faultyFileCount })}
+          detail={t('handOver.faultyFilesHint')}
+        />
+      )}
+
+      <StepTitle number={1} title={t('handOver.fingerprintHint')} />
+      <View style={styles.fingerprintBox}>
+        <Text selectable variant="alert" style={styles.fingerprint}>
+          {formatFingerprint(fingerprint)}
+        </Text>
+        <Text variant="caption" color={colors.textMuted}>
+          {t('handOver.preparedAt', { version, time: formatDateAndTime(t, preparedAt) })}
+        </Text>
+      </View>
+
+      <StepTitle number={2} title={t('handOver.copyHint', { count: copySources.length })} />
+      {copySources.map(({ storageTarget, directory }) => (
+        <Text key={directory} selectable variant="caption">
+          {t(`common.storage.${storageTarget}`)}
+          {directory.replace(MOUNT_POINT, '').replaceAll('/', ' › ')}
+        </Text>
+      ))}
+
+      <StepTitle number={3} title={t('handOver.reportHint')} />
+      <Button
+        label={t('handOver.shareReport')}
+        variant="primary"
+        icon={Share2}
+        onPress={() => runWithErrorToast(t('handOver.shareFailed'), () => handOver.shareReport(preparedHandOver))}
+      />
+    </>
+  );
+}
+
+function StepTitle({ number, title }: { number: number; title: string }): ReactNode {
+  return (
+    <View style={styles.stepTitle}>
+      <Text variant="heading" color={colors.accent} style={styles.stepNumber}>
+        {number}.
+      </Text>
+      <Text variant="label">{title}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepTitle: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  stepNumber: { flexShrink: 0 },
+  fingerprintBox: {
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderRadius: sizes.radius,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  // The width wraps the eight groups into two lines of four.
+  fingerprint: { maxWidth: 260, fontFamily: 'monospace', textAlign: 'center' },
+});

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDayTime } from '../../hand-over/labels';
+import { findInterval } from '../../hand-over/timeline/intervals';
+import { findFragmentAt, getWallTimeMs, listFragmentOffsetsMs } from '../../hand-over/timeline/moments';
+import type { BoothDay } from '../../hand-over/timeline/types';
+import { formatDuration } from '../../i18n/format';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { ArrowLeft, ArrowRight } from '../../ui/icons';
+import { Text } from '../../ui/text';
+import { colors, spacing } from '../../ui/theme';
+
+interface SelectedMomentProps {
+  day: BoothDay;
+  offsetMs: number | null;
+  onSelect(offsetMs: number): void;
+}
+
+/** A fragment is a few dp wide on a day's chart, so two buttons correct an imprecise tap. */
+export function SelectedMoment({ day, offsetMs, onSelect }: SelectedMomentProps): ReactNode {
+  const { t } = useTranslation();
+  const fragmentOffsetsMs = listFragmentOffsetsMs(day);
+  const previousMs = fragmentOffsetsMs.findLast((startMs) => offsetMs !== null && startMs < offsetMs);
+  const nextMs = fragmentOffsetsMs.find((startMs) => offsetMs === null || startMs > offsetMs);
+  return (
+    <View style={styles.row}>
+      {offsetMs === null ? (
+        <Text variant="caption" color={colors.textMuted} style={styles.description}>
+          {t('handOver.timelineHint')}
+        </Text>
+      ) : (
+        <MomentDescription day={day} offsetMs={offsetMs} />
+      )}
+      <IconButton
+        icon={ArrowLeft}
+        accessibleName={t('handOver.previousFragment')}
+        disabled={previousMs === undefined}
+        onPress={() => onSelect(previousMs ?? 0)}
+      />
+      <IconButton
+        icon={ArrowRight}
+        accessibleName={t('handOver.nextFragment')}
+        disabled={nextMs === undefined}
+        onPress={() => onSelect(nextMs ?? 0)}
+      />
+    </View>
+  );
+}
+
+function MomentDescription({ day, offsetMs }: { day: BoothDay; offsetMs: number }): ReactNode {
+  const { t } = useTranslation();
+  const state = findInterval(day.segments, offsetMs)?.state ?? 'nothingCaptured';
+  const position = findFragmentAt(day, offsetMs);
+  return (
+    <>
+      <View accessible aria-live="polite" style={styles.description}>
+        <Text variant="label">
+          {formatDayTime(t, day, getWallTimeMs(day, offsetMs))} · {t(`handOver.state.${state}`)}
+        </Text>
+        <Text variant="caption" color={colors.textMuted}>
+          {position
+            ? t('handOver.fragmentPosition', {
+                fileName: position.fragment.path.split('/').at(-1),
+                position: formatDuration(t, position.positionSec),
+              })
+            : t('handOver.noFragment')}
+        </Text>
+      </View>
+      {position && (
+        <Button
+          label={t('handOver.showFragment')}
+          onPress={() =>
+            router.push({ pathname: '/recordings', params: { fragmentId: position.fragment.id } })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  description: { flex: 1 },
+});

@@ -11,5 +11,10 @@ export function insertHandOver(database: Database, handOver: HandOver): void {
 /** Oldest first. */
 export function listHandOvers(database: Database, dayId: string): HandOver[] {
   const { id, ...columns } = getTableColumns(handOvers);
-  return database.select(columns).from(handOvers).where(eq(handOvers.dayId, dayId)).orderBy(id).all();
+  return database
+    .select(columns)
+    .from(handOvers)
+    .where(eq(handOvers.dayId, dayId))
+    .orderBy(id)
+    .all();
 }

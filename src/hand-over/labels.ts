@@ -77,3 +77,7 @@ export function formatEarlierVersion(t: TFunction, handOver: HandOver): string {
     fingerprint: formatFingerprint(handOver.fingerprint),
   });
 }
+
+export function formatDayTitle(t: TFunction, day: BoothDay): string {
+  return `${t('home.booth', { ...day.election })} · ${formatDate(t, day.start.wallTimeMs)}`;
+}

@@ -31,7 +31,10 @@ export async function prepareHandOver(
   const inventory = await buildInventory(engine, recordings, day);
   const journalCsv = formatJournalCsv(day, inventory, deviceInfo);
   const [firstPart, ...otherParts] = splitIntoParts(inventory.files);
-  const parts: [Part, ...Part[]] = [firstPart ?? (await createEmptyPart(services, day)), ...otherParts];
+  const parts: [Part, ...Part[]] = [
+    firstPart ?? (await createEmptyPart(services, day)),
+    ...otherParts,
+  ];
 
   // The journal lists every file with its hash, so an equal journal gives an equal fingerprint.
   const storedVersions = listHandOvers(database, day.id);

@@ -1,6 +1,10 @@
 import { isAbsolute, join, relative, sep } from 'node:path';
 
-import { JOURNAL_FILE_NAME, MANIFEST_FILE_NAME, REPORT_FILE_NAME } from '../../src/hand-over/files/file-names';
+import {
+  JOURNAL_FILE_NAME,
+  MANIFEST_FILE_NAME,
+  REPORT_FILE_NAME,
+} from '../../src/hand-over/files/file-names';
 import { isIntact } from '../../src/hand-over/files/file-status';
 import type { Finding } from './finding';
 import { readJournalFiles } from './journal';
@@ -39,10 +43,14 @@ function checkManifestLines({ directory, entries, invalidLineNumbers }: Manifest
   return entries.length === 0 ? [{ kind: 'CHANGED', path, detail: 'it lists no file' }] : [];
 }
 
-async function checkEntry(context: CheckContext, { path, sha256 }: ManifestEntry): Promise<Finding[]> {
+async function checkEntry(
+  context: CheckContext,
+  { path, sha256 }: ManifestEntry,
+): Promise<Finding[]> {
   const sizeBytes = context.listing.fileSizes.get(path);
   if (!isInside(context.root, path)) {
-    const detail = 'outside the given folder, so not read; give a folder that holds the footage too';
+    const detail =
+      'outside the given folder, so not read; give a folder that holds the footage too';
     return [{ kind: 'MISSING', path, detail }];
   }
   if (sizeBytes === undefined) return [{ kind: 'MISSING', path }];

@@ -15,7 +15,9 @@ export function parseFingerprint(text: string): string {
 
   const invalidCharacter = /[^\da-f]/u.exec(digits)?.[0];
   if (invalidCharacter) {
-    throw new InvalidArgumentError(`A fingerprint has only 0-9 and A-F, not "${invalidCharacter}".`);
+    throw new InvalidArgumentError(
+      `A fingerprint has only 0-9 and A-F, not "${invalidCharacter}".`,
+    );
   }
   if (digits.length !== PRINTED_DIGIT_COUNT && digits.length !== SHA256_DIGIT_COUNT) {
     throw new InvalidArgumentError(

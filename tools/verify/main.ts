@@ -18,7 +18,11 @@ function parseDirectory(text: string): string {
 void program
   .name('npm run verify --')
   .description('Checks copied hand-overs, and names every changed, missing or extra file.')
-  .argument('<DIR>', 'a folder that holds one or many hand-overs with their footage', parseDirectory)
+  .argument(
+    '<DIR>',
+    'a folder that holds one or many hand-overs with their footage',
+    parseDirectory,
+  )
   .option(
     '--fingerprint <F>',
     'the fingerprint on a paper receipt; repeat the option for each receipt',

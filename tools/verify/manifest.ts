@@ -1,7 +1,12 @@
 import { createHash } from 'node:crypto';
 import { basename, dirname, join, resolve } from 'node:path';
 
-import { DIRECTORY_NAME_PREFIX, type DirectoryName, MANIFEST_FILE_NAME, parseDirectoryName } from '../../src/hand-over/files/file-names';
+import {
+  DIRECTORY_NAME_PREFIX,
+  type DirectoryName,
+  MANIFEST_FILE_NAME,
+  parseDirectoryName,
+} from '../../src/hand-over/files/file-names';
 import type { DirectoryListing } from './list-files';
 import { readDocument } from './read-file';
 

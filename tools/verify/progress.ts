@@ -14,7 +14,9 @@ export class Progress {
     if (readPct === this.shownPct) return;
     this.shownPct = readPct;
 
-    const [readMb, totalMb] = [this.readBytes, this.totalBytes].map((bytes) => Math.ceil(bytes / BYTES_PER_MB));
+    const [readMb, totalMb] = [this.readBytes, this.totalBytes].map((bytes) =>
+      Math.ceil(bytes / BYTES_PER_MB),
+    );
     const line = `Checking: ${Math.floor(readPct)}% (${readMb} of ${totalMb} MB)`;
     this.clearLine();
     process.stderr.write(process.stderr.isTTY ? line : `${line}\n`);

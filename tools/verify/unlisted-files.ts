@@ -1,6 +1,10 @@
 import { dirname, join } from 'node:path';
 
-import { JOURNAL_FILE_NAME, MANIFEST_FILE_NAME, REPORT_FILE_NAME } from '../../src/hand-over/files/file-names';
+import {
+  JOURNAL_FILE_NAME,
+  MANIFEST_FILE_NAME,
+  REPORT_FILE_NAME,
+} from '../../src/hand-over/files/file-names';
 import type { Finding } from './finding';
 import { readJournalFiles } from './journal';
 import type { DirectoryListing } from './list-files';

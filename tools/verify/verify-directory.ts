@@ -59,7 +59,11 @@ function describeManifest(manifest: Manifest, fingerprints: string[]): string {
 }
 
 function describeSkippedVersion({ directory }: Manifest): Finding {
-  return { kind: 'NOTE', path: directory, detail: 'another version; give its fingerprint to check it' };
+  return {
+    kind: 'NOTE',
+    path: directory,
+    detail: 'another version; give its fingerprint to check it',
+  };
 }
 
 function findMissingManifests(directories: string[], manifests: Manifest[]): Finding[] {
@@ -73,7 +77,11 @@ function findMissingManifests(directories: string[], manifests: Manifest[]): Fin
     }));
 }
 
-function findUnmatchedFingerprints(root: string, manifests: Manifest[], fingerprints: string[]): Finding[] {
+function findUnmatchedFingerprints(
+  root: string,
+  manifests: Manifest[],
+  fingerprints: string[],
+): Finding[] {
   return fingerprints
     .filter((digits) => !manifests.some((manifest) => hasFingerprint(manifest, [digits])))
     .map((digits) => ({

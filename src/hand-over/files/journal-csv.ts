@@ -41,7 +41,11 @@ export function formatJournalCsv(day: BoothDay, inventory: Inventory, device: De
     ...day.sessions.flatMap(listEntryRows),
     ...day.breaks.map(createBreakRow),
     ...inventory.files.map(createFileRow),
-    ...inventory.deletedFiles.map(({ name }): Row => ({ event: 'file', file: name, status: 'deleted' })),
+    ...inventory.deletedFiles.map(({ name }): Row => ({
+      event: 'file',
+      file: name,
+      status: 'deleted',
+    })),
     ...inventory.unrelatedPaths.map((file): Row => ({ event: 'file', file, status: 'unrelated' })),
   ];
   const table = Papa.unparse(

@@ -17,7 +17,12 @@ export function splitIntoParts(files: InventoryFile[]): Part[] {
   const partsByRoot = new Map<string, Part>();
   for (const file of files.filter(({ status }) => isInManifest(status))) {
     const { storageTarget, rootDirectory, date } = file;
-    const part = partsByRoot.get(rootDirectory) ?? { storageTarget, rootDirectory, date, files: [] };
+    const part = partsByRoot.get(rootDirectory) ?? {
+      storageTarget,
+      rootDirectory,
+      date,
+      files: [],
+    };
     part.files.push(file);
     partsByRoot.set(rootDirectory, part);
   }

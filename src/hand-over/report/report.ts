@@ -1,9 +1,15 @@
 import type { i18n } from 'i18next';
 
-import { formatDate } from '../../i18n/format';
 import { formatFingerprint } from '../files/fingerprint';
+import { formatDayTitle } from '../labels';
 import { html } from './html';
-import { renderBoothDetails, renderDeviceDetails, renderFingerprint, renderSignatureFields, type ReportData } from './sections';
+import {
+  renderBoothDetails,
+  renderDeviceDetails,
+  renderFingerprint,
+  renderSignatureFields,
+  type ReportData,
+} from './sections';
 import { REPORT_STYLES } from './styles';
 import { renderBreakTable, renderEventTable, renderFaultTable, renderFileTable } from './tables';
 import { renderTimelineFigure } from './timeline-figure';
@@ -11,7 +17,7 @@ import { renderTimelineFigure } from './timeline-figure';
 /** A self-contained page: it has no script and loads nothing. */
 export function renderReport({ t, language }: i18n, data: ReportData): string {
   const { day, inventory, handOver } = data;
-  const subject = `${t('home.booth', { ...day.election })} · ${formatDate(t, day.start.wallTimeMs)}`;
+  const subject = formatDayTitle(t, day);
   const unrelatedCount = inventory.unrelatedPaths.length;
   return html`<!doctype html>
     <html lang="${language}">
@@ -36,8 +42,14 @@ export function renderReport({ t, language }: i18n, data: ReportData): string {
         </header>
         ${renderFingerprint(t, data)}
         <div class="columns">
-          <section><h2>1. ${t('handOver.report.booth')}</h2>${renderBoothDetails(t, data)}</section>
-          <section><h2>2. ${t('handOver.report.device')}</h2>${renderDeviceDetails(t, data)}</section>
+          <section>
+            <h2>1. ${t('handOver.report.booth')}</h2>
+            ${renderBoothDetails(t, data)}
+          </section>
+          <section>
+            <h2>2. ${t('handOver.report.device')}</h2>
+            ${renderDeviceDetails(t, data)}
+          </section>
         </div>
         <h2>3. ${t('handOver.timeline')}</h2>
         ${renderTimelineFigure(t, day)}

@@ -64,7 +64,11 @@ export function renderSignatureFields(t: TFunction, heading: string): Html {
 }
 
 function renderDetails(details: [label: string, value: string][]): Html {
-  const rows = details.map(([label, value]) => html`<dt>${label}</dt><dd><bdi>${value}</bdi></dd>`);
+  const rows = details.map(
+    ([label, value]) =>
+      html`<dt>${label}</dt>
+        <dd><bdi>${value}</bdi></dd>`,
+  );
   return html`<dl>${rows}</dl>`;
 }
 

@@ -8,8 +8,8 @@ import { type Html, html } from './html';
 
 /** Drawn as SVG, because browsers leave CSS backgrounds out of a printed page. */
 export function renderTimelineFigure(t: TFunction, day: BoothDay): Html {
-  const bars = layOutBars(day).map(
-    ({ state, leftPct, widthPct }) => renderBar(state, leftPct, widthPct),
+  const bars = layOutBars(day).map(({ state, leftPct, widthPct }) =>
+    renderBar(state, leftPct, widthPct),
   );
   const legend = sumStateDurations(day.segments).map(
     ({ state, durationMs }) =>
@@ -32,5 +32,11 @@ export function renderTimelineFigure(t: TFunction, day: BoothDay): Html {
 
 function renderBar(state: CaptureState, leftPct: number, widthPct: number): Html {
   const heightPct = STATE_HEIGHT_PCT[state];
-  return html`<rect class="${state}" x="${leftPct}%" y="${100 - heightPct}%" width="${widthPct}%" height="${heightPct}%" />`;
+  return html`<rect
+    class="${state}"
+    x="${leftPct}%"
+    y="${100 - heightPct}%"
+    width="${widthPct}%"
+    height="${heightPct}%"
+  />`;
 }

@@ -2,7 +2,12 @@ import { findInterval, sumDurationsMs } from './intervals';
 import type { CaptureState, Gap, Interval, Segment, Track } from './types';
 
 /** From best to worst. */
-export const CAPTURE_STATES: CaptureState[] = ['live', 'liveOnly', 'recordingOnly', 'nothingCaptured'];
+export const CAPTURE_STATES: CaptureState[] = [
+  'live',
+  'liveOnly',
+  'recordingOnly',
+  'nothingCaptured',
+];
 
 export function listSegments(day: Interval, gaps: Record<Track, Gap[]>): Segment[] {
   const boundaries = [day, ...gaps.stream, ...gaps.recording, ...gaps.video]

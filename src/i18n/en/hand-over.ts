@@ -151,6 +151,7 @@ export const handOver = {
   outdated: 'The journal has new entries since this was prepared.',
   outdatedHint: 'Prepare again to include them. That gives a new fingerprint.',
   fingerprintChanged: 'The fingerprint has changed. Correct the receipt.',
-  earlierVersion: 'Earlier version {{version}} ({{time}}) is kept. Its fingerprint: {{fingerprint}}',
+  earlierVersion:
+    'Earlier version {{version}} ({{time}}) is kept. Its fingerprint: {{fingerprint}}',
   report,
 };

@@ -49,10 +49,7 @@ export function DayDetails({ day }: { day: BoothDay }): ReactNode {
         </Text>
       )}
       <SelectedMoment day={day} offsetMs={selectedOffsetMs} onSelect={selectOffset} />
-      <Columns
-        left={<BreakList day={day} />}
-        right={<HandOverSection key={day.id} day={day} />}
-      />
+      <Columns left={<BreakList day={day} />} right={<HandOverSection key={day.id} day={day} />} />
     </View>
   );
 }

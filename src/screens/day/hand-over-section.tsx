@@ -29,20 +29,29 @@ export function HandOverSection({ day }: { day: BoothDay }): ReactNode {
 
   async function prepareHandOver(): Promise<void> {
     const { version } = await handOver.prepareHandOver(day.id);
-    if (version === latestVersion?.version) showToast({ tone: 'success', title: t('handOver.unchanged') });
+    if (version === latestVersion?.version)
+      showToast({ tone: 'success', title: t('handOver.unchanged') });
     setVersions(handOver.listHandOvers(day.id));
   }
 
   return (
     <Section title={t('handOver.title')}>
       {sdCardAbsent && (
-        <Banner tone="warning" title={t('handOver.sdCardAbsent')} detail={t('handOver.sdCardAbsentHint')} />
+        <Banner
+          tone="warning"
+          title={t('handOver.sdCardAbsent')}
+          detail={t('handOver.sdCardAbsentHint')}
+        />
       )}
       {outdated && (
         <Banner tone="neutral" title={t('handOver.outdated')} detail={t('handOver.outdatedHint')} />
       )}
       {previousVersion && (
-        <Banner tone="warning" title={t('handOver.fingerprintChanged')} detail={formatEarlierVersion(t, previousVersion)} />
+        <Banner
+          tone="warning"
+          title={t('handOver.fingerprintChanged')}
+          detail={formatEarlierVersion(t, previousVersion)}
+        />
       )}
       {latestVersion && <HandOverSteps preparedHandOver={latestVersion} />}
       <Button
@@ -50,7 +59,9 @@ export function HandOverSection({ day }: { day: BoothDay }): ReactNode {
         variant={latestVersion ? 'secondary' : 'primary'}
         disabled={running}
         busy={preparing}
-        onPress={() => startPreparing(() => runWithErrorToast(t('handOver.prepareFailed'), prepareHandOver))}
+        onPress={() =>
+          startPreparing(() => runWithErrorToast(t('handOver.prepareFailed'), prepareHandOver))
+        }
       />
       {!latestVersion && (
         <Text variant="caption" color={colors.textMuted}>

@@ -53,7 +53,9 @@ export function HandOverSteps({ preparedHandOver }: { preparedHandOver: HandOver
         label={t('handOver.shareReport')}
         variant="primary"
         icon={Share2}
-        onPress={() => runWithErrorToast(t('handOver.shareFailed'), () => handOver.shareReport(preparedHandOver))}
+        onPress={() =>
+          runWithErrorToast(t('handOver.shareFailed'), () => handOver.shareReport(preparedHandOver))
+        }
       />
     </>
   );

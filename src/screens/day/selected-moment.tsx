@@ -5,7 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDayTime } from '../../hand-over/labels';
 import { findInterval } from '../../hand-over/timeline/intervals';
-import { findFragmentAt, getWallTimeMs, listFragmentOffsetsMs } from '../../hand-over/timeline/moments';
+import {
+  findFragmentAt,
+  getWallTimeMs,
+  listFragmentOffsetsMs,
+} from '../../hand-over/timeline/moments';
 import type { BoothDay } from '../../hand-over/timeline/types';
 import { formatDuration } from '../../i18n/format';
 import { Button } from '../../ui/button';
@@ -24,7 +28,9 @@ interface SelectedMomentProps {
 export function SelectedMoment({ day, offsetMs, onSelect }: SelectedMomentProps): ReactNode {
   const { t } = useTranslation();
   const fragmentOffsetsMs = listFragmentOffsetsMs(day);
-  const previousMs = fragmentOffsetsMs.findLast((startMs) => offsetMs !== null && startMs < offsetMs);
+  const previousMs = fragmentOffsetsMs.findLast(
+    (startMs) => offsetMs !== null && startMs < offsetMs,
+  );
   const nextMs = fragmentOffsetsMs.find((startMs) => offsetMs === null || startMs > offsetMs);
   return (
     <View style={styles.row}>

@@ -116,6 +116,7 @@ export class FragmentCatalog {
   /** A hash marks a fragment as final, so a failed step is tried again at the next maintenance. */
   private scheduleMaintenance(): void {
     this.scheduleStep('Fragment maintenance', async () => {
+      if (this.volumes.length === 0) await this.loadVolumes();
       for (const { id, path } of listUnhashedFragments(this.services.database)) {
         if (!this.isAccessible(path)) continue;
         await this.runStep(`Completing ${path}`, () => completeFragment(this.services, id));

@@ -10,6 +10,7 @@ export function listAlerts(session: SessionModel): Alert[] {
   const audioLost = capture.audio.state === 'lost';
   const streamDown = state === 'reconnecting' || state === 'recordingOnly';
   const recordingDown = storage.critical || recorder.failed;
+  const publicDirectories = storage.volumes.map((volume) => volume.publicDirectory);
 
   const conditions: Record<Alert, boolean> = {
     nothingCaptured: (streamDown && recordingDown) || (videoLost && audioLost),
@@ -25,9 +26,8 @@ export function listAlerts(session: SessionModel): Alert[] {
     chargerUnplugged: device.wasPluggedIn && readings?.pluggedIn === false,
     deviceHot: readings !== null && readings.thermalStatus >= HOT_THERMAL_STATUS,
     encoderShared: capture.status.encoderShared,
-    appDirectoryUsed: storage.volumes.some(
-      (volume) => volume.appDirectory === recorder.request?.directory,
-    ),
+    appDirectoryUsed:
+      recorder.request !== null && !publicDirectories.includes(recorder.request.directory),
     doNotDisturbMissing: device.doNotDisturb !== 'enabled',
   };
   return (Object.keys(conditions) as Alert[]).filter((alert) => conditions[alert]);

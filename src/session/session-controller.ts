@@ -81,6 +81,7 @@ export function createSessionController(dependencies: SessionDependencies): Sess
     store,
 
     async startSession() {
+      if (store.getState().state === 'stopping') await runner?.waitUntil(hasEnded);
       if (!runner || hasEnded(runner.store.getState())) {
         runner = createRunner();
         startRunner(runner);

@@ -33,6 +33,11 @@ export function applyLinkRules(session: SessionModel, event: SessionEvent): Sess
       return session.state === 'reconnecting' ? [retryImmediately(session)] : [];
     case 'retryRequested':
       return retryOnRequest(session, event.plan, event.credentialsChanged);
+    case 'commandSettled':
+      if (event.command.type === 'connect' && event.command.attemptId === session.link.attemptId) {
+        session.link.connectPending = false;
+      }
+      return [];
     default:
       return [];
   }

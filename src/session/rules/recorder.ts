@@ -39,5 +39,6 @@ function updateRecorderHealth(session: SessionModel, event: SessionEvent): void 
   const requestAgeMs = eventTime.monotonicMs - (recorder.request ?? startTime).monotonicMs;
   const starting = requestAgeMs < STARTUP_TIMEOUT_MS && recorder.fault !== 'writeFailed';
   recorder.failed = !recorder.active && !storage.critical && !starting;
-  if (event.type === 'tick' && recorder.active && !storage.critical) recorder.fault = null;
+  const writing = recorder.active && recorder.fragment?.endMonotonicMs === null;
+  if (event.type === 'tick' && writing && !storage.critical) recorder.fault = null;
 }

@@ -1,6 +1,8 @@
 import type { i18n } from 'i18next';
 
 import { migrateDatabase } from './database/migrate-database';
+import { createHandOverController } from './hand-over/hand-over-controller';
+import type { HandOverController } from './hand-over/types';
 import { createI18n } from './i18n/create-i18n';
 import { createPermissionsController } from './permissions/permissions-controller';
 import type { PermissionsController } from './permissions/types';
@@ -22,6 +24,7 @@ export interface Application {
   setup: SetupController;
   session: SessionController;
   recordings: RecordingsController;
+  handOver: HandOverController;
 }
 
 /** Resolves once an unclean exit has been recovered. Scanning and hashing go on afterwards. */
@@ -39,6 +42,7 @@ export async function createApplication(services: Services): Promise<Application
   await recoverFromExit(sessionDependencies);
   const session = createSessionController(sessionDependencies);
   const recordings = createRecordingsController(services, catalog, session);
+  const handOver = createHandOverController({ services, i18n, recordings });
   catalog.scheduleScan();
-  return { services, i18n, permissions, setup, session, recordings };
+  return { services, i18n, permissions, setup, session, recordings, handOver };
 }

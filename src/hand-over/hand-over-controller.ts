@@ -4,6 +4,7 @@ import { between } from 'drizzle-orm';
 import { fragments } from '../database/schema';
 import type { Database } from '../services';
 import { listSessions } from '../session/session-repository';
+import { TaskQueue } from '../task-queue';
 import { REPORT_FILE_NAME } from './files/file-names';
 import { listHandOvers } from './hand-over-repository';
 import { type HandOverDependencies, prepareHandOver } from './prepare-hand-over';
@@ -15,7 +16,8 @@ import type { DayLink, HandOver, HandOverController } from './types';
 export function createHandOverController(dependencies: HandOverDependencies): HandOverController {
   const { services, recordings } = dependencies;
   const { database } = services;
-  let latestPreparation: Promise<unknown> = Promise.resolve();
+  // Concurrent preparations would write the same files and claim the same version.
+  const queue = new TaskQueue();
 
   async function prepareDay(sessionId: string): Promise<HandOver> {
     // The last fragment may still be waiting for its repair or its hash.
@@ -30,12 +32,7 @@ export function createHandOverController(dependencies: HandOverDependencies): Ha
     listDays: (date) => listDays(database, date),
     getDay: (sessionId) => getDay(database, sessionId),
     listHandOvers: (dayId) => listHandOvers(database, dayId),
-    prepareHandOver(sessionId) {
-      // Concurrent calls would write the same files and claim the same version.
-      const preparation = latestPreparation.then(() => prepareDay(sessionId));
-      latestPreparation = Promise.allSettled([preparation]);
-      return preparation;
-    },
+    prepareHandOver: (sessionId) => queue.enqueueTask(() => prepareDay(sessionId)),
     shareReport: ({ directory }) =>
       services.shareFile(`${directory}/${REPORT_FILE_NAME}`, 'text/html'),
   };

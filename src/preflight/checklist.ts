@@ -1,5 +1,6 @@
 import type { DeviceReadings, StorageTarget } from '../../modules/webcast';
 import type { PermissionStatuses } from '../permissions/types';
+import { AUDIO_BITRATE_KBPS, BYTES_PER_GB } from '../session/constants';
 import type { Settings, TargetBitrateKbps } from '../setup/types';
 
 export interface ChecklistInput {
@@ -19,11 +20,11 @@ export type ChecklistItem = { ok: boolean } & (
 
 /** From the mock poll at 05:30 to the sealing of the machines after an ordinary close of poll. */
 const POLL_DAY_HOURS = 14;
-const AUDIO_AND_CONTAINER_KBPS = 150;
+/** Allows for the MP4 index and for an encoder that overshoots its target. */
+const OVERHEAD_FACTOR = 1.05;
 const WEAK_SIGNAL_BARS = 1;
 /** Battery protection pauses charging from about this level. Below it, a pause is a fault. */
 const CHARGE_LIMIT_PCT = 75;
-const BYTES_PER_GB = 1e9;
 
 export function buildChecklist(input: ChecklistInput): ChecklistItem[] {
   return [
@@ -60,7 +61,7 @@ function estimateRecordingHours({ readings, settings, targetBitrateKbps }: Check
   const usableBytes = readings.volumes
     .filter((volume) => targets.includes(volume.target))
     .reduce((total, volume) => total + Math.max(0, volume.freeBytes - reservedBytes), 0);
-  const bytesPerSecond = ((targetBitrateKbps + AUDIO_AND_CONTAINER_KBPS) * 1000) / 8;
+  const bytesPerSecond = ((targetBitrateKbps + AUDIO_BITRATE_KBPS) * OVERHEAD_FACTOR * 1000) / 8;
   return Math.floor((usableBytes / bytesPerSecond / 3600) * 10) / 10;
 }
 

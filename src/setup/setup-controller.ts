@@ -5,8 +5,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { runConnectionTest } from '../link/connection-test';
 import type { Credentials } from '../link/login';
 import type { Services } from '../services';
+import { TaskQueue } from '../task-queue';
 import { writeProfileSecrets } from './profile-secrets';
-import { readSetupState, writeSetupState } from './setup-repository';
+import { readLoginForm, readSetupState, writeSetupState } from './setup-repository';
 import { credentialsSchema, setupSchema } from './setup-schema';
 import type {
   CredentialsInput,
@@ -21,8 +22,8 @@ export async function createSetupController(services: Services): Promise<SetupCo
   const { database, device, engine, secrets } = services;
   const initialState = await readSetupState(database, secrets);
   const store = createStore(() => initialState);
+  const saveQueue = new TaskQueue();
   let passedTest: { credentials: Credentials; loginForm: LoginForm } | null = null;
-  let latestSave: Promise<unknown> = Promise.resolve();
 
   function commitChanges(changes: Partial<SetupState>): void {
     writeSetupState(database, changes);
@@ -37,10 +38,8 @@ export async function createSetupController(services: Services): Promise<SetupCo
 
   /** `none` is not carried over, because the server may have begun to require a login. */
   function getKnownLoginForm(credentials: Credentials): LoginForm | null {
-    const { profile } = store.getState();
-    const savedForm = profile?.serverUrl === credentials.serverUrl ? profile.loginForm : null;
     const testedForm = shallow(passedTest?.credentials, credentials) ? passedTest?.loginForm : null;
-    const loginForm = testedForm ?? savedForm;
+    const loginForm = testedForm ?? readLoginForm(database, credentials.serverUrl);
     return loginForm === 'none' ? null : loginForm;
   }
 
@@ -61,7 +60,7 @@ export async function createSetupController(services: Services): Promise<SetupCo
    * the old and the new profile id until `commit` has run, so a kill at any step loses neither.
    */
   function replaceProfile(profile: StreamProfile, commit: () => void): Promise<void> {
-    const save = latestSave.then(async () => {
+    return saveQueue.enqueueTask(async () => {
       const oldProfile = store.getState().profile;
       await writeProfileSecrets(secrets, oldProfile ? [oldProfile, profile] : [profile]);
       commit();
@@ -69,8 +68,6 @@ export async function createSetupController(services: Services): Promise<SetupCo
         console.warn('Removing the previous secrets failed; the next save removes them', error),
       );
     });
-    latestSave = Promise.allSettled([save]);
-    return save;
   }
 
   function saveLoginForm(loginForm: LoginForm): void {

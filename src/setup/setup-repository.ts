@@ -30,6 +30,12 @@ export async function readSetupState(
   };
 }
 
+/** Null unless the saved profile has the same scheme, host and port as `serverUrl`. */
+export function readLoginForm(database: Database, serverUrl: string): LoginForm | null {
+  const row = database.select().from(streamProfiles).get();
+  return row?.serverUrl === describeServer(serverUrl) ? row.loginForm : null;
+}
+
 /** Writes everything in `changes` but the profile's secrets, in one transaction. */
 export function writeSetupState(database: Database, changes: Partial<SetupState>): void {
   database.transaction((transaction) => {

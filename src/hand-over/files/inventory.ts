@@ -1,4 +1,5 @@
 import type { Engine, StorageTarget } from '../../../modules/webcast';
+import { parseHourFolder } from '../../recordings/paths';
 import type { ListedFragment, RecordingsController } from '../../recordings/types';
 import { listDayEntries } from '../timeline/booth-day';
 import type { BoothDay } from '../timeline/types';
@@ -38,6 +39,8 @@ export async function buildInventory(
 ): Promise<Inventory> {
   const fragments = day.sessions
     .flatMap((session) => session.fragments)
+    // A file outside an hour directory is a moved copy, whose original has its own row.
+    .filter((fragment) => parseHourFolder(fragment.path) !== null)
     .flatMap((fragment) => recordings.getFragment(fragment.id) ?? []);
   const sizesByPath = await readFileSizes(engine, fragments);
   const fragmentPaths = new Set(fragments.map((fragment) => fragment.path));

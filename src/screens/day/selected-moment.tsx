@@ -12,6 +12,7 @@ import {
 } from '../../hand-over/timeline/moments';
 import type { BoothDay } from '../../hand-over/timeline/types';
 import { formatDuration } from '../../i18n/format';
+import { getFileName } from '../../recordings/paths';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { ArrowLeft, ArrowRight } from '../../ui/icons';
@@ -70,7 +71,7 @@ function MomentDescription({ day, offsetMs }: { day: BoothDay; offsetMs: number 
         <Text variant="caption" color={colors.textMuted}>
           {position
             ? t('handOver.fragmentPosition', {
-                fileName: position.fragment.path.split('/').at(-1),
+                fileName: getFileName(position.fragment.path),
                 position: formatDuration(t, position.positionSec),
               })
             : t('handOver.noFragment')}

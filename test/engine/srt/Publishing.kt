@@ -2,7 +2,9 @@ package webcast.engine.srt
 
 import webcast.engine.media.Frame
 import webcast.engine.mpegts.splitIntoBatches
+import webcast.engine.uplink.PublishException
 import webcast.support.TestClip
+import kotlin.test.assertFailsWith
 
 internal fun openPublisher(options: SrtOptions) = SrtPublisher(options).apply { open(listOf(LOOPBACK_ADDRESS)) {} }
 
@@ -21,3 +23,5 @@ internal fun publishFrames(options: SrtOptions, clip: TestClip, frames: List<Fra
         publisher.close()
     }
 }
+
+internal fun getOpenFailure(options: SrtOptions) = assertFailsWith<PublishException> { openPublisher(options) }

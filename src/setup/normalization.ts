@@ -1,8 +1,9 @@
 import { splitUrl } from '../link/server-url';
 import type { CredentialsInput, SetupInput } from './types';
 
-/** Format characters that messengers and PDFs add to copied text, except the two joiners. */
-const INVISIBLE_CHARACTERS = /(?![\u200C\u200D])\p{Cf}/gu;
+/** Format characters that messengers and PDFs add to copied text. */
+const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
+const INVISIBLE_CHARACTERS_EXCEPT_JOINERS = /(?![\u200C\u200D])\p{Cf}/gu;
 const VISIBLE_SPAN = /[^\s\p{Cf}\p{Cc}](?:.*[^\s\p{Cf}\p{Cc}])?/su;
 
 /** The code point of each script's zero. The digits 1 to 9 follow it. */
@@ -62,10 +63,9 @@ export function normalizeServerUrl(text: string): string {
 /** Keeps a joiner after a letter, even at the end, where it selects a Malayalam letter's shape. */
 export function normalizeName(text: string): string {
   return text
-    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(INVISIBLE_CHARACTERS_EXCEPT_JOINERS, '')
     .replace(/(?:^|[\s\p{Cc}])[\s\p{Cc}\u200C\u200D]*/gu, ' ')
-    .trim()
-    .normalize('NFC');
+    .trim();
 }
 
 function normalizeNumber(text: string): string {

@@ -3,12 +3,11 @@ import type { i18n } from 'i18next';
 
 import type { RecordingsController } from '../recordings/types';
 import type { Services } from '../services';
-import { REPORT_FILE_NAME } from './files/file-names';
 import { isIntact } from './files/file-status';
 import { buildInventory } from './files/inventory';
 import { formatJournalCsv } from './files/journal-csv';
 import { listCopySources, type Part, splitIntoParts } from './files/parts';
-import { writeParts } from './files/write-parts';
+import { writeParts, writeReport } from './files/write-files';
 import { insertHandOver, listHandOvers } from './hand-over-repository';
 import { renderReport } from './report/report';
 import { listDayEntries } from './timeline/booth-day';
@@ -56,10 +55,8 @@ export async function prepareHandOver(
   };
 
   const earlierVersions = storedVersions.filter((stored) => stored.version < version);
-  await engine.executeCommand('writeTextFile', {
-    path: `${handOver.directory}/${REPORT_FILE_NAME}`,
-    text: renderReport(i18n, { day, deviceInfo, inventory, handOver, earlierVersions }),
-  });
+  const report = renderReport(i18n, { day, deviceInfo, inventory, handOver, earlierVersions });
+  await writeReport(engine, handOver.directory, report);
   if (!equalVersion) insertHandOver(database, handOver);
   return handOver;
 }

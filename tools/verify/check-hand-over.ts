@@ -1,16 +1,13 @@
 import { isAbsolute, join, relative, sep } from 'node:path';
 
-import {
-  JOURNAL_FILE_NAME,
-  MANIFEST_FILE_NAME,
-  REPORT_FILE_NAME,
-} from '../../src/hand-over/files/file-names';
+import { JOURNAL_FILE_NAME, MANIFEST_FILE_NAME } from '../../src/hand-over/files/file-names';
 import { isIntact } from '../../src/hand-over/files/file-status';
+import { checkReport } from './check-report';
 import type { Finding } from './finding';
 import { readJournalFiles } from './journal';
 import type { DirectoryListing } from './list-files';
 import type { Manifest, ManifestEntry } from './manifest';
-import { hashFile, readDocument } from './read-file';
+import { hashFile } from './read-file';
 import { collectPartFingerprints, listPartEntries } from './select-manifests';
 
 export interface CheckContext {
@@ -29,7 +26,7 @@ export async function checkHandOver(context: CheckContext, manifest: Manifest): 
   return [
     ...findings,
     ...checkOtherPartsPresent(context, manifest),
-    ...checkReport(context, manifest),
+    ...checkReport(context.listing, manifest),
     ...listDeclaredFaults(context, manifest),
   ];
 }
@@ -73,16 +70,6 @@ function checkOtherPartsPresent({ manifests }: CheckContext, manifest: Manifest)
   return listPartEntries(manifest)
     .filter(({ sha256 }) => !manifests.some((other) => other.fingerprint === sha256))
     .map(({ path }) => ({ kind: 'MISSING', path, detail }));
-}
-
-/** The report contains the fingerprint, so the manifest cannot contain the report's hash. */
-function checkReport({ listing }: CheckContext, { directory, fingerprint }: Manifest): Finding[] {
-  const reportPath = join(directory, REPORT_FILE_NAME);
-  const report = readDocument(listing, reportPath);
-  if (!report) return [{ kind: 'MISSING', path: reportPath }];
-  if (report.includes(fingerprint)) return [];
-  const detail = `its fingerprint is not the one in ${REPORT_FILE_NAME}`;
-  return [{ kind: 'CHANGED', path: join(directory, MANIFEST_FILE_NAME), detail }];
 }
 
 function listDeclaredFaults({ listing }: CheckContext, manifest: Manifest): Finding[] {

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { basename, dirname, join, resolve } from 'node:path';
 
 import {
@@ -8,7 +7,7 @@ import {
   parseDirectoryName,
 } from '../../src/hand-over/files/file-names';
 import type { DirectoryListing } from './list-files';
-import { readDocument } from './read-file';
+import { hashBytes, readDocument } from './read-file';
 
 export interface ManifestEntry {
   sha256: string;
@@ -45,7 +44,7 @@ export function readManifest(listing: DirectoryListing, directory: string): Mani
   const manifest: Manifest = {
     ...parseDirectoryName(basename(directory)),
     directory,
-    fingerprint: createHash('sha256').update(bytes).digest('hex'),
+    fingerprint: hashBytes(bytes),
     entries: [],
     invalidLineNumbers: [],
   };

@@ -17,6 +17,10 @@ export function readDocument(listing: DirectoryListing, path: string): Buffer | 
   }
 }
 
+export function hashBytes(bytes: Buffer): string {
+  return createHash('sha256').update(bytes).digest('hex');
+}
+
 /** The stream reads the next block on another thread while this one is hashed. */
 export async function hashFile(path: string, onRead: (byteCount: number) => void): Promise<string> {
   const hash = createHash('sha256');

@@ -52,8 +52,7 @@ export function formatJournalCsv(day: BoothDay, inventory: Inventory, device: De
     rows.map((row) => ({ state, district, ac: acNumber, ps: psNumber + psSuffix, ...row })),
     { columns: [...COLUMNS], escapeFormulae: FORMULA_START },
   );
-  // Without the byte order mark, Excel reads UTF-8 as the system's legacy code page.
-  return `${Papa.BYTE_ORDER_MARK}${table}\r\n`;
+  return `${table}\r\n`;
 }
 
 function listEntryRows({ entries }: DaySession, sessionIndex: number): Row[] {

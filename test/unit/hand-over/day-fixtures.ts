@@ -2,7 +2,12 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { type FakeApplication, flushPromises, relaunchAfterKill, setUpApplication } from '../../support/fake-application';
+import {
+  type FakeApplication,
+  flushPromises,
+  relaunchAfterKill,
+  setUpApplication,
+} from '../../support/fake-application';
 import { INTERNAL_VOLUME, SD_VOLUME } from '../../support/fake-services';
 
 export const MINUTE_MS = 60_000;

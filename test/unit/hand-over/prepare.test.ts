@@ -1,12 +1,27 @@
 import Papa from 'papaparse';
 
-import { type FakeApplication, relaunchAfterKill, setUpApplication, startLiveSession } from '../../support/fake-application';
+import {
+  type FakeApplication,
+  relaunchAfterKill,
+  setUpApplication,
+  startLiveSession,
+} from '../../support/fake-application';
 import { INTERNAL_VOLUME, SD_VOLUME } from '../../support/fake-services';
-import { getLatestDay, HOUR_MS, listLatestFragments, prepareLatestDay, recordDay, recordTwoVolumeDay } from './day-fixtures';
+import {
+  getLatestDay,
+  HOUR_MS,
+  listLatestFragments,
+  prepareLatestDay,
+  recordDay,
+  recordTwoVolumeDay,
+} from './day-fixtures';
 
 async function prepareJournalRows(app: FakeApplication) {
   const { readFile } = await prepareLatestDay(app);
-  return Papa.parse<Record<string, string>>(readFile('journal.csv'), { header: true, skipEmptyLines: true }).data;
+  return Papa.parse<Record<string, string>>(readFile('journal.csv'), {
+    header: true,
+    skipEmptyLines: true,
+  }).data;
 }
 
 async function prepareFileStatuses(app: FakeApplication) {
@@ -18,7 +33,9 @@ test('preparing only lists directories and writes text', async () => {
   const app = await recordDay();
   app.engine.commands.length = 0;
   await prepareLatestDay(app);
-  expect(new Set(app.engine.commands.map(({ name }) => name))).toEqual(new Set(['listRecordings', 'writeTextFile']));
+  expect(new Set(app.engine.commands.map(({ name }) => name))).toEqual(
+    new Set(['listRecordings', 'writeTextFile']),
+  );
 });
 
 test('a day with a running session is refused', async () => {
@@ -30,7 +47,11 @@ test('an unchanged day keeps its version and fingerprint, later and in another l
   const { fingerprint, preparedAt } = await prepareLatestDay(app);
   app.clock.advanceTime(HOUR_MS);
   app.services.getLanguageTags = () => ['hi-IN'];
-  expect(await prepareLatestDay(await relaunchAfterKill(app))).toMatchObject({ version: 1, fingerprint, preparedAt });
+  expect(await prepareLatestDay(await relaunchAfterKill(app))).toMatchObject({
+    version: 1,
+    fingerprint,
+    preparedAt,
+  });
 });
 
 test('a double tap prepares one version', async () => {
@@ -115,10 +136,13 @@ test('the journal starts with the byte order mark that Excel needs for Indian sc
   expect(readFile('journal.csv')).toMatch(/^\uFEFFstate,district,.*\r\nKerala,வேலூர்,45,112,/);
 });
 
-test.each(['=HYPERLINK("x","y")', '+1', '-1', '@SUM(A1)'])('the district %s stays text in a spreadsheet', async (district) => {
-  const [row] = await prepareJournalRows(await recordDay({ district }));
-  expect(row.district).toBe(`'${district}`);
-});
+test.each(['=HYPERLINK("x","y")', '+1', '-1', '@SUM(A1)'])(
+  'the district %s stays text in a spreadsheet',
+  async (district) => {
+    const [row] = await prepareJournalRows(await recordDay({ district }));
+    expect(row.district).toBe(`'${district}`);
+  },
+);
 
 test('markup in a name stays text in the report', async () => {
   const { readFile } = await prepareLatestDay(await recordDay({ state: '<script>"A" & B' }));
@@ -130,5 +154,7 @@ test('the report is shared as HTML', async () => {
   const app = await recordDay();
   const handOver = await prepareLatestDay(app);
   await app.handOver.shareReport(handOver);
-  expect(app.services.sharedFiles).toEqual([{ path: `${handOver.directory}/report.html`, mimeType: 'text/html' }]);
+  expect(app.services.sharedFiles).toEqual([
+    { path: `${handOver.directory}/report.html`, mimeType: 'text/html' },
+  ]);
 });

@@ -23,7 +23,9 @@ test.each([
   ['a brief stop after midnight', '23T05:30', '24T00:30', 'ended', '24T00:35'],
   ['a stop of eight hours on one date', '23T05:30', '23T08:00', 'ended', '23T16:00'],
 ])('%s continues the day', (_, start, end, state, nextStart) => {
-  expect(countSessionsPerDay(createSession(start, end, state), createSession(nextStart, '24T02:00'))).toEqual([2]);
+  expect(
+    countSessionsPerDay(createSession(start, end, state), createSession(nextStart, '24T02:00')),
+  ).toEqual([2]);
 });
 
 test.each([
@@ -31,7 +33,9 @@ test.each([
   ['that crashed', '22T22:00', '22T23:59', 'crashed'],
   ['that ran past midnight', '22T23:00', '23T02:00', 'ended'],
 ])('a trial %s stays apart from poll day', (_, start, end, state) => {
-  expect(countSessionsPerDay(createSession(start, end, state), createSession('23T05:30', '23T18:00'))).toEqual([1, 1]);
+  expect(
+    countSessionsPerDay(createSession(start, end, state), createSession('23T05:30', '23T18:00')),
+  ).toEqual([1, 1]);
 });
 
 test('a session of another booth is a day of its own and does not split the first', () => {

@@ -27,7 +27,9 @@ test('the timeline gives the true state of every minute under any outages, kills
     await app.session.stopSession();
 
     const { segments, end } = getLatestDay(app);
-    const states = expectedStates.map((_, index) => findInterval(segments, index * MINUTE_MS)?.state);
+    const states = expectedStates.map(
+      (_, index) => findInterval(segments, index * MINUTE_MS)?.state,
+    );
     expect(states).toEqual(expectedStates);
     expect(end.offsetMs).toBe(expectedStates.length * MINUTE_MS);
   });

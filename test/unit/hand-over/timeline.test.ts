@@ -1,11 +1,29 @@
 import { layOutBars } from '../../../src/hand-over/timeline/bars';
 import { findFragmentAt, getWallTimeMs } from '../../../src/hand-over/timeline/moments';
-import { type FakeApplication, startLiveSession, startRecordingSession } from '../../support/fake-application';
-import { advanceSession, getLatestDay, HOUR_MS, listLatestFragments, MINUTE_MS, recordDay, recordSession, resumeAfterKill } from './day-fixtures';
+import {
+  type FakeApplication,
+  startLiveSession,
+  startRecordingSession,
+} from '../../support/fake-application';
+import {
+  advanceSession,
+  getLatestDay,
+  HOUR_MS,
+  listLatestFragments,
+  MINUTE_MS,
+  recordDay,
+  recordSession,
+  resumeAfterKill,
+} from './day-fixtures';
 
 /** Each break as its start and end in minutes, its scope and its causes. */
 const listBreaks = (app: FakeApplication) =>
-  getLatestDay(app).breaks.map(({ start, end, scope, causes }) => [start.offsetMs / MINUTE_MS, end.offsetMs / MINUTE_MS, scope, ...causes]);
+  getLatestDay(app).breaks.map(({ start, end, scope, causes }) => [
+    start.offsetMs / MINUTE_MS,
+    end.offsetMs / MINUTE_MS,
+    scope,
+    ...causes,
+  ]);
 
 const listStates = (app: FakeApplication) => getLatestDay(app).segments.map(({ state }) => state);
 
@@ -102,7 +120,9 @@ test('times after a clock change follow the new clock, as the overlay does', asy
   app.clock.wallTimeMs += HOUR_MS;
   await advanceSession(app, MINUTE_MS);
   await stopAfter(app, 9 * MINUTE_MS);
-  expect(new Date(getWallTimeMs(getLatestDay(app), 15 * MINUTE_MS))).toEqual(new Date(2026, 3, 23, 8, 15));
+  expect(new Date(getWallTimeMs(getLatestDay(app), 15 * MINUTE_MS))).toEqual(
+    new Date(2026, 3, 23, 8, 15),
+  );
 });
 
 test('a clock that a reboot reset and the network then corrected gives the true pause', async () => {

@@ -13,7 +13,10 @@ export const CREDENTIALS: CredentialsInput = {
 export const LOGIN = { username: 'booth', password: 's3cret' };
 
 /** The endpoint of the first attempt with credentials as they were typed. */
-export function buildTypedEndpoint(input: Partial<CredentialsInput>, loginForm: LoginForm | null = null) {
+export function buildTypedEndpoint(
+  input: Partial<CredentialsInput>,
+  loginForm: LoginForm | null = null,
+) {
   const credentials = credentialsSchema.assert({ ...CREDENTIALS, ...input });
   return buildEndpoint(credentials, createLinkPlan({ ...credentials, loginForm }));
 }

@@ -1,5 +1,10 @@
 import type { LinkFailureCause } from '../../../modules/webcast';
-import { advanceLinkPlan, confirmLinkPlan, createLinkPlan, type LinkPlan } from '../../../src/link/link-plan';
+import {
+  advanceLinkPlan,
+  confirmLinkPlan,
+  createLinkPlan,
+  type LinkPlan,
+} from '../../../src/link/link-plan';
 import { CREDENTIALS, LOGIN } from './link-fixtures';
 
 const createPlan = (changes = {}) =>
@@ -11,13 +16,19 @@ const failAttempt = (plan: LinkPlan, cause: LinkFailureCause, challenged = false
 test.each(['refused', 'credentialsRejected'] as const)(
   '%s without a challenge leads at once to the query form',
   (cause) => {
-    expect(failAttempt(createPlan(), cause)).toMatchObject({ plan: { loginForm: 'query' }, retryAtOnce: true });
+    expect(failAttempt(createPlan(), cause)).toMatchObject({
+      plan: { loginForm: 'query' },
+      retryAtOnce: true,
+    });
   },
 );
 
 test('a refusal of the query form counts, and the next round starts with the plain key', () => {
   const { plan } = failAttempt(createPlan(), 'refused');
-  expect(failAttempt(plan, 'refused')).toMatchObject({ plan: { loginForm: 'none' }, retryAtOnce: false });
+  expect(failAttempt(plan, 'refused')).toMatchObject({
+    plan: { loginForm: 'none' },
+    retryAtOnce: false,
+  });
 });
 
 test('a server that has challenged never gets the query form', () => {
@@ -30,7 +41,10 @@ test('a server that has accepted the plain key never gets the query form', () =>
 });
 
 test.each(['none', 'challenge', 'query'])('the saved form %s outlasts a refusal', (loginForm) => {
-  expect(failAttempt(createPlan({ loginForm }), 'refused')).toMatchObject({ plan: { loginForm }, retryAtOnce: false });
+  expect(failAttempt(createPlan({ loginForm }), 'refused')).toMatchObject({
+    plan: { loginForm },
+    retryAtOnce: false,
+  });
 });
 
 test.each([

@@ -29,7 +29,9 @@ test.each([
 });
 
 test('a login inside the URL is decoded and kept out of tcUrl', () => {
-  expect(buildTypedEndpoint({ serverUrl: 'rtmp://Booth:p%2Fa@s:s#@ingest.example/live' })).toMatchObject({
+  expect(
+    buildTypedEndpoint({ serverUrl: 'rtmp://Booth:p%2Fa@s:s#@ingest.example/live' }),
+  ).toMatchObject({
     username: 'Booth',
     password: 'p/a@s:s#',
     tcUrl: 'rtmp://ingest.example/live',

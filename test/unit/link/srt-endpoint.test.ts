@@ -15,9 +15,14 @@ test.each([
   expect(buildTypedEndpoint({ serverUrl: SRT_URL + suffix })).toMatchObject({ streamId });
 });
 
-test.each(['#!::r=a,m=publish', 'publish:a'])('the key %s is sent as the stream id', (streamKey) => {
-  expect(buildTypedEndpoint({ serverUrl: SRT_URL, streamKey })).toMatchObject({ streamId: streamKey });
-});
+test.each(['#!::r=a,m=publish', 'publish:a'])(
+  'the key %s is sent as the stream id',
+  (streamKey) => {
+    expect(buildTypedEndpoint({ serverUrl: SRT_URL, streamKey })).toMatchObject({
+      streamId: streamKey,
+    });
+  },
+);
 
 test('the login goes into the stream id', () => {
   expect(buildTypedEndpoint({ serverUrl: SRT_URL, ...LOGIN })).toMatchObject({

@@ -41,8 +41,17 @@ test.each([
   ['internal', 10.5, 10.2],
   ['sd', 10.5, 20.5],
   ['internal', 0.4, 0],
-])('target %s with %d GB on each volume lasts %d hours', async (storageTarget, freeGb, recordingHours) => {
-  const volumes = [INTERNAL_VOLUME, SD_VOLUME].map((volume) => ({ ...volume, freeBytes: freeGb * 1e9 }));
-  const checklist = await buildChecklistWith({ readings: { volumes }, settings: { storageTarget } });
-  expect(checklist).toContainEqual(expect.objectContaining({ recordingHours }));
-});
+])(
+  'target %s with %d GB on each volume lasts %d hours',
+  async (storageTarget, freeGb, recordingHours) => {
+    const volumes = [INTERNAL_VOLUME, SD_VOLUME].map((volume) => ({
+      ...volume,
+      freeBytes: freeGb * 1e9,
+    }));
+    const checklist = await buildChecklistWith({
+      readings: { volumes },
+      settings: { storageTarget },
+    });
+    expect(checklist).toContainEqual(expect.objectContaining({ recordingHours }));
+  },
+);

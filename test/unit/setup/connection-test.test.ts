@@ -8,7 +8,10 @@ async function setUpWithQueryServer(savedInput = {}, cause: LinkFailureCause = '
   const app = await setUpApplication(savedInput);
   app.engine.handlers.testConnection = ({ endpoint }) => {
     const accepted = (endpoint as RtmpEndpoint).streamName === 'booth-key?user=booth&pass=s3cret';
-    return { failure: accepted ? null : { cause, message: '', challenged: false }, challenged: false };
+    return {
+      failure: accepted ? null : { cause, message: '', challenged: false },
+      challenged: false,
+    };
   };
   return app;
 }
@@ -35,7 +38,9 @@ test('testing other credentials leaves the saved profile unchanged', async () =>
 
 test('a wrong password is reported after both forms were tried', async () => {
   const { setup, engine } = await setUpWithQueryServer();
-  expect(await setup.testConnection({ ...INPUT, password: 'x' })).toMatchObject({ cause: 'refused' });
+  expect(await setup.testConnection({ ...INPUT, password: 'x' })).toMatchObject({
+    cause: 'refused',
+  });
   expect(engine.getCommands('testConnection')).toHaveLength(2);
 });
 

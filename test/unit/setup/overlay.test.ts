@@ -1,13 +1,28 @@
-import { formatElectionLine, formatFileNamePrefix, formatTimestamp, FRAME_SIZES, getOverlayLayout } from '../../../src/setup/overlay';
+import {
+  formatElectionLine,
+  formatFileNamePrefix,
+  formatTimestamp,
+  FRAME_SIZES,
+  getOverlayLayout,
+} from '../../../src/setup/overlay';
 
-const ELECTION = { state: 'Kerala', district: 'Wayanad', acNumber: '45', psNumber: '112', psSuffix: '', overlayEnabled: true };
+const ELECTION = {
+  state: 'Kerala',
+  district: 'Wayanad',
+  acNumber: '45',
+  psNumber: '112',
+  psSuffix: '',
+  overlayEnabled: true,
+};
 
 test('left-to-right names give a line with no hidden character', () => {
   expect(formatElectionLine(ELECTION)).toBe('Kerala · Wayanad · AC 45 · PS 112');
 });
 
 test('an Urdu name is isolated from the rest of the line', () => {
-  expect(formatElectionLine({ ...ELECTION, district: 'سرینگر' })).toBe('Kerala · \u2068سرینگر\u2069 · AC 45 · PS 112');
+  expect(formatElectionLine({ ...ELECTION, district: 'سرینگر' })).toBe(
+    'Kerala · \u2068سرینگر\u2069 · AC 45 · PS 112',
+  );
 });
 
 test('the suffix of an auxiliary booth follows its PS number', () => {

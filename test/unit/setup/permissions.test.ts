@@ -1,4 +1,7 @@
-import { createPermissionsController, hasRequiredPermissions } from '../../../src/permissions/permissions-controller';
+import {
+  createPermissionsController,
+  hasRequiredPermissions,
+} from '../../../src/permissions/permissions-controller';
 import { flushPromises } from '../../support/fake-application';
 import { createFakeServices } from '../../support/fake-services';
 

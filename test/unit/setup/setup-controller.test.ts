@@ -1,7 +1,12 @@
 import { sql } from 'drizzle-orm';
 
 import { streamProfiles } from '../../../src/database/schema';
-import { flushPromises, relaunchAfterKill, SETUP_INPUT, setUpApplication } from '../../support/fake-application';
+import {
+  flushPromises,
+  relaunchAfterKill,
+  SETUP_INPUT,
+  setUpApplication,
+} from '../../support/fake-application';
 
 const NEW_INPUT = { ...SETUP_INPUT, streamKey: 'new-key', psNumber: '7' };
 
@@ -22,7 +27,11 @@ test.each([
   'rtmp://SECRET:SECRET@ingest.example/live/SECRET?token=SECRET',
   'srt://ingest.example:1?streamid=SECRET&passphrase=SECRET-SECRET',
 ])('the database holds no secret of %s', async (serverUrl) => {
-  const { services } = await setUpApplication({ serverUrl, streamKey: 'SECRET', password: 'SECRET' });
+  const { services } = await setUpApplication({
+    serverUrl,
+    streamKey: 'SECRET',
+    password: 'SECRET',
+  });
   const rows = services.database.select().from(streamProfiles).all();
   expect(rows).toHaveLength(1);
   expect(JSON.stringify(rows)).not.toMatch(/secret/i);
@@ -37,7 +46,9 @@ test('a replaced key is removed from secure storage', async () => {
 test('invalid input saves nothing, and the error does not quote it', async () => {
   const { setup } = await setUpApplication();
   const savedState = setup.store.getState();
-  await expect(setup.saveSetup({ ...NEW_INPUT, serverUrl: 'http://u:p@x' })).rejects.toThrow(/^(serverUrl: )?urlScheme$/);
+  await expect(setup.saveSetup({ ...NEW_INPUT, serverUrl: 'http://u:p@x' })).rejects.toThrow(
+    /^(serverUrl: )?urlScheme$/,
+  );
   expect(setup.store.getState()).toBe(savedState);
 });
 

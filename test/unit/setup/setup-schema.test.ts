@@ -46,7 +46,9 @@ test.each([
 test.each(['serverUrl', 'streamKey', 'username', 'password', 'state'])(
   'a megabyte in %s is refused as too long',
   (field) => {
-    expect(findErrors({ [field]: `rtmp://a/${'/ '.repeat(500_000)}x` })).toEqual({ [field]: 'tooLong' });
+    expect(findErrors({ [field]: `rtmp://a/${'/ '.repeat(500_000)}x` })).toEqual({
+      [field]: 'tooLong',
+    });
   },
 );
 
@@ -73,15 +75,24 @@ test('with streaming off, the URL and the key may be empty', () => {
 });
 
 test('with streaming off, a URL that is filled in must be valid', () => {
-  expect(findErrors({ streamingEnabled: false, serverUrl: 'x' })).toEqual({ serverUrl: 'urlScheme' });
+  expect(findErrors({ streamingEnabled: false, serverUrl: 'x' })).toEqual({
+    serverUrl: 'urlScheme',
+  });
 });
 
 test('spaces, line ends and invisible characters around any value change nothing', () => {
   const padding = fc.string({ unit: fc.constantFrom(...' \t\r\n\u00A0\u200B\u200E\u202C\uFEFF') });
-  const textFields = Object.entries(SETUP_INPUT).filter(([field, value]) => typeof value === 'string' && field !== 'storageTarget');
-  const property = fc.property(fc.constantFrom(...textFields), padding, padding, ([field, value], before, after) => {
-    expect(parseSetup({ [field]: before + value + after })).toEqual(SETUP_INPUT);
-  });
+  const textFields = Object.entries(SETUP_INPUT).filter(
+    ([field, value]) => typeof value === 'string' && field !== 'storageTarget',
+  );
+  const property = fc.property(
+    fc.constantFrom(...textFields),
+    padding,
+    padding,
+    ([field, value], before, after) => {
+      expect(parseSetup({ [field]: before + value + after })).toEqual(SETUP_INPUT);
+    },
+  );
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
 

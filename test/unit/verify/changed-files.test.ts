@@ -1,11 +1,21 @@
 import { createHash } from 'node:crypto';
-import { appendFileSync, cpSync, readFileSync, renameSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import {
+  appendFileSync,
+  cpSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 
+import { formatChecksumLine } from '../../../src/hand-over/files/report-checksum';
 import { recordDay } from '../hand-over/day-fixtures';
 import { copyHandOver, createFailure, PASSED, runVerify } from './verify-fixtures';
 
-const hashFile = (filePath: string) => createHash('sha256').update(readFileSync(filePath)).digest('hex');
+const hashFile = (filePath: string) =>
+  createHash('sha256').update(readFileSync(filePath)).digest('hex');
 
 function replaceInFile(filePath: string, oldText: string, newText: string) {
   writeFileSync(filePath, readFileSync(filePath, 'utf8').replace(oldText, newText));
@@ -23,36 +33,48 @@ test('an unchanged copy passes with its fingerprint', async () => {
 
 test('one changed byte is named', async () => {
   replaceInFile(copy.fragmentPaths[1], 'F', 'G');
-  expect(await runVerify(copy.root)).toMatchObject(createFailure(['CHANGED', copy.fragmentPaths[1]]));
+  expect(await runVerify(copy.root)).toMatchObject(
+    createFailure(['CHANGED', copy.fragmentPaths[1]]),
+  );
 });
 
-test('an edited journal is named', async () => {
-  const journalPath = path.join(copy.directory, 'journal.csv');
-  replaceInFile(journalPath, '07:20', '07:21');
-  expect(await runVerify(copy.root)).toMatchObject(createFailure(['CHANGED', journalPath]));
-});
-
-test.each(['../07/AC45_PS112_20260423-070000.mp4', 'journal.csv', 'report.html', 'SHA256SUMS'])('a missing %s is named', async (name) => {
+test.each(['journal.csv', 'report.html'])('an edited %s is named', async (name) => {
   const filePath = path.join(copy.directory, name);
-  rmSync(filePath);
-  expect(await runVerify(copy.root)).toMatchObject(createFailure(['MISSING', filePath]));
+  replaceInFile(filePath, '07:20', '07:21');
+  expect(await runVerify(copy.root)).toMatchObject(createFailure(['CHANGED', filePath]));
 });
 
-test.each(['../07/AC1_PS1_20260423-070500.mp4', '../notes.txt', '.hidden'])('an added %s is named', async (name) => {
-  const filePath = path.join(copy.directory, name);
-  writeFileSync(filePath, '');
-  expect(await runVerify(copy.root)).toMatchObject(createFailure(['EXTRA', filePath]));
-});
+test.each(['../07/AC45_PS112_20260423-070000.mp4', 'journal.csv', 'report.html', 'SHA256SUMS'])(
+  'a missing %s is named',
+  async (name) => {
+    const filePath = path.join(copy.directory, name);
+    rmSync(filePath);
+    expect(await runVerify(copy.root)).toMatchObject(createFailure(['MISSING', filePath]));
+  },
+);
+
+test.each(['../07/AC1_PS1_20260423-070500.mp4', '../notes.txt', '.hidden'])(
+  'an added %s is named',
+  async (name) => {
+    const filePath = path.join(copy.directory, name);
+    writeFileSync(filePath, '');
+    expect(await runVerify(copy.root)).toMatchObject(createFailure(['EXTRA', filePath]));
+  },
+);
 
 test('a manifest and report rewritten to match changed footage fail only by the fingerprint', async () => {
   const [fragmentPath] = copy.fragmentPaths;
   const originalHash = hashFile(fragmentPath);
   writeFileSync(fragmentPath, 'Other footage');
   replaceInFile(copy.manifestPath, originalHash, hashFile(fragmentPath));
-  replaceInFile(path.join(copy.directory, 'report.html'), copy.fingerprint, hashFile(copy.manifestPath));
+  const reportPath = path.join(copy.directory, 'report.html');
+  writeFileSync(reportPath, hashFile(copy.manifestPath));
+  appendFileSync(reportPath, formatChecksumLine(hashFile(reportPath)));
 
   expect(await runVerify(copy.root)).toMatchObject(PASSED);
-  expect(await runVerify(copy.root, [copy.fingerprint])).toMatchObject(createFailure(['FINGERPRINT', copy.root]));
+  expect(await runVerify(copy.root, [copy.fingerprint])).toMatchObject(
+    createFailure(['FINGERPRINT', copy.root]),
+  );
 });
 
 test('a manifest that differs from the one in the report is named without a fingerprint', async () => {
@@ -70,13 +92,17 @@ test('a symbolic link is not followed', async () => {
   const outsidePath = path.join(copy.root, 'outside.mp4');
   renameSync(fragmentPath, outsidePath);
   symlinkSync(outsidePath, fragmentPath);
-  expect(await runVerify(copy.dateDirectory)).toMatchObject(createFailure(['UNREADABLE', fragmentPath]));
+  expect(await runVerify(copy.dateDirectory)).toMatchObject(
+    createFailure(['UNREADABLE', fragmentPath]),
+  );
 });
 
 test('a complete copy does not hide a file missing from a second copy', async () => {
   cpSync(copy.dateDirectory, path.join(copy.root, 'Backup'), { recursive: true });
   rmSync(copy.fragmentPaths[0]);
-  expect(await runVerify(copy.root)).toMatchObject(createFailure(['MISSING', copy.fragmentPaths[0]]));
+  expect(await runVerify(copy.root)).toMatchObject(
+    createFailure(['MISSING', copy.fragmentPaths[0]]),
+  );
 });
 
 test('a renamed copy with the files that Windows and macOS add still passes', async () => {

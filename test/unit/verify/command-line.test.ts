@@ -16,7 +16,9 @@ function runCommand(workingDirectory: string, args: string[]) {
 
 test('a relative directory with the printed fingerprint shows progress and exits 0', async () => {
   const { root, fingerprint } = await copyHandOver(await recordDay());
-  expect(runCommand(root, ['internal', '--fingerprint', formatFingerprint(fingerprint)])).toMatchObject({
+  expect(
+    runCommand(root, ['internal', '--fingerprint', formatFingerprint(fingerprint)]),
+  ).toMatchObject({
     status: 0,
     stdout: expect.stringContaining('matches the receipt'),
     stderr: expect.stringContaining('100%'),

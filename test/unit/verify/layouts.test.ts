@@ -3,7 +3,14 @@ import { cpSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { SETUP_INPUT } from '../../support/fake-application';
-import { HOUR_MS, listLatestFragments, prepareLatestDay, recordDay, recordSession, recordTwoVolumeDay } from '../hand-over/day-fixtures';
+import {
+  HOUR_MS,
+  listLatestFragments,
+  prepareLatestDay,
+  recordDay,
+  recordSession,
+  recordTwoVolumeDay,
+} from '../hand-over/day-fixtures';
 import { copyHandOver, createFailure, PASSED, runVerify } from './verify-fixtures';
 
 const recordPastMidnight = () =>
@@ -20,7 +27,11 @@ describe.each([
     const { root, fragmentPaths } = await copyHandOver(await record());
     const output = readdirSync(root, { recursive: true, encoding: 'utf8' })
       .filter((name) => name.endsWith('SHA256SUMS'))
-      .map((name) => execFileSync('sha256sum', ['--strict', '-c', 'SHA256SUMS'], { cwd: path.join(root, name, '..') }))
+      .map((name) =>
+        execFileSync('sha256sum', ['--strict', '-c', 'SHA256SUMS'], {
+          cwd: path.join(root, name, '..'),
+        }),
+      )
       .join('');
     expect(output.match(/\.mp4: /g)).toHaveLength(fragmentPaths.length);
   });
@@ -61,7 +72,10 @@ test.each([
   await recordSession(app);
 
   const { root } = await copyHandOver(app);
-  expect(await runVerify(root)).toMatchObject({ ...PASSED, output: expect.stringContaining('2 file(s) here belong to no hand-over') });
+  expect(await runVerify(root)).toMatchObject({
+    ...PASSED,
+    output: expect.stringContaining('2 file(s) here belong to no hand-over'),
+  });
 });
 
 describe('a fragment deleted between two versions', () => {
@@ -76,11 +90,16 @@ describe('a fragment deleted between two versions', () => {
 
   test('is noted when the latest version is checked', async () => {
     const { root } = await copyTwoVersions();
-    expect(await runVerify(root)).toMatchObject({ ...PASSED, output: expect.stringContaining('was already deleted') });
+    expect(await runVerify(root)).toMatchObject({
+      ...PASSED,
+      output: expect.stringContaining('was already deleted'),
+    });
   });
 
   test('is missing for the holder of the first receipt', async () => {
     const { root, firstVersion, deletedPath } = await copyTwoVersions();
-    expect(await runVerify(root, [firstVersion.fingerprint])).toMatchObject(createFailure(['MISSING', deletedPath]));
+    expect(await runVerify(root, [firstVersion.fingerprint])).toMatchObject(
+      createFailure(['MISSING', deletedPath]),
+    );
   });
 });

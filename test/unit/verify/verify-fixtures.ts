@@ -35,7 +35,9 @@ export async function runVerify(root: string, fingerprints: string[] = []) {
   try {
     const verified = await verifyDirectory(root, fingerprints);
     const output = log.mock.calls.join('\n');
-    const matches = output.matchAll(/^(CHANGED|MISSING|EXTRA|UNREADABLE|FINGERPRINT) +(.*?)(?: \(.*)?$/gm);
+    const matches = output.matchAll(
+      /^(CHANGED|MISSING|EXTRA|UNREADABLE|FINGERPRINT) +(.*?)(?: \(.*)?$/gm,
+    );
     const problems = [...matches].map(([, kind, name]) => [kind, path.resolve(root, name)]);
     return { verified, problems, output };
   } finally {

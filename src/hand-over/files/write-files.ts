@@ -1,7 +1,16 @@
 import type { Engine } from '../../../modules/webcast';
 import type { BoothDay } from '../timeline/types';
-import { formatPartManifestName, JOURNAL_FILE_NAME, MANIFEST_FILE_NAME } from './file-names';
+import {
+  formatPartManifestName,
+  JOURNAL_FILE_NAME,
+  MANIFEST_FILE_NAME,
+  REPORT_FILE_NAME,
+} from './file-names';
 import { getManifestPath, getPartDirectory, type Part } from './parts';
+import { formatChecksumLine } from './report-checksum';
+
+/** Without it, Excel reads UTF-8 as the system's legacy code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
 
 interface PartsContent {
   day: BoothDay;
@@ -16,7 +25,11 @@ export async function writeParts(
   { day, version, parts: [firstPart, ...otherParts], journalCsv }: PartsContent,
 ): Promise<{ directory: string; fingerprint: string }> {
   const directory = getPartDirectory(day, firstPart, { version, partNumber: 1 });
-  const journalSha256 = await writeFile(engine, `${directory}/${JOURNAL_FILE_NAME}`, journalCsv);
+  const journalSha256 = await writeFile(
+    engine,
+    `${directory}/${JOURNAL_FILE_NAME}`,
+    BYTE_ORDER_MARK + journalCsv,
+  );
   let manifest = formatFootageLines(firstPart) + formatLine(journalSha256, JOURNAL_FILE_NAME);
 
   for (const [index, part] of otherParts.entries()) {
@@ -31,6 +44,17 @@ export async function writeParts(
 
   const fingerprint = await writeFile(engine, `${directory}/${MANIFEST_FILE_NAME}`, manifest);
   return { directory, fingerprint };
+}
+
+/** Writes twice, because the engine hashes text only as it writes it. */
+export async function writeReport(
+  engine: Engine,
+  directory: string,
+  report: string,
+): Promise<void> {
+  const path = `${directory}/${REPORT_FILE_NAME}`;
+  const sha256 = await writeFile(engine, path, report);
+  await writeFile(engine, path, report + formatChecksumLine(sha256));
 }
 
 /** Resolves to the SHA-256 of the written file. */

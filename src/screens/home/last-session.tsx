@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDate, formatDuration, formatTimeOfDay } from '../../i18n/format';
 import { ChevronRight } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { colors, sizes, spacing } from '../../ui/theme';
+import { colors, sizes } from '../../ui/theme';
 import { useApplication, useRecordingsRevision } from '../application-context';
 
 export function LastSession(): ReactNode {
@@ -18,11 +19,9 @@ export function LastSession(): ReactNode {
 
   return (
     <Section title={t('home.lastSession')}>
-      <Pressable
-        role="button"
+      <ListRow
         accessibilityHint={t('home.openSummary')}
         onPress={() => router.navigate(`/summary/${summary.id}`)}
-        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
         <View style={styles.text}>
           <Text>
@@ -34,20 +33,11 @@ export function LastSession(): ReactNode {
           </Text>
         </View>
         <ChevronRight size={sizes.icon} color={colors.accent} />
-      </Pressable>
+      </ListRow>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
-  pressed: { backgroundColor: colors.pressed },
   text: { flex: 1 },
 });

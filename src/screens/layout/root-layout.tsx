@@ -36,6 +36,7 @@ export function RootLayout(): ReactNode {
           <Stack.Screen name="setup" />
           <Stack.Screen name="summary/[sessionId]" />
           <Stack.Screen name="recordings" />
+          <Stack.Screen name="day/[sessionId]" />
         </Stack.Protected>
       </Stack>
       <ToastHost />

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PermissionName, PermissionStatus } from '../../permissions/types';
 import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
 import { StatusLabel } from '../../ui/status-label';
 import { Text } from '../../ui/text';
-import { colors, sizes, spacing, tones } from '../../ui/theme';
+import { colors, spacing, tones } from '../../ui/theme';
 import { useRequestPermission } from './use-request-permission';
 
 interface PermissionRowProps {
@@ -22,7 +23,7 @@ export function PermissionRow({ number, name, status }: PermissionRowProps): Rea
   const granted = status === 'granted';
 
   return (
-    <View style={styles.row}>
+    <ListRow>
       <Text variant="heading" color={colors.accent} aria-hidden>
         {number}.
       </Text>
@@ -51,20 +52,11 @@ export function PermissionRow({ number, name, status }: PermissionRowProps): Rea
           onPress={() => requestPermission(name)}
         />
       )}
-    </View>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touchTarget - spacing.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
   text: { flex: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Check, ChevronRight, TriangleAlert } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { colors, sizes, spacing, tones } from '../../ui/theme';
+import { colors, sizes, tones } from '../../ui/theme';
 
 interface ChecklistRowProps {
   ok: boolean;
@@ -17,8 +18,8 @@ export function ChecklistRow({ ok, name, description, onPress }: ChecklistRowPro
   const { t } = useTranslation();
   const StatusIcon = ok ? Check : TriangleAlert;
   const accessibleName = `${name}: ${t(ok ? 'preflight.ready' : 'preflight.warning')}. ${description}`;
-  const content = (
-    <>
+  return (
+    <ListRow accessible aria-label={accessibleName} onPress={onPress}>
       <StatusIcon size={sizes.icon} color={ok ? tones.success.text : tones.warning.text} />
       <View style={styles.text}>
         <Text variant="label">{name}</Text>
@@ -26,39 +27,11 @@ export function ChecklistRow({ ok, name, description, onPress }: ChecklistRowPro
           {description}
         </Text>
       </View>
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View accessible aria-label={accessibleName} style={styles.row}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Pressable
-      role="button"
-      aria-label={accessibleName}
-      onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
-      {content}
-      <ChevronRight size={sizes.icon} color={colors.accent} />
-    </Pressable>
+      {onPress && <ChevronRight size={sizes.icon} color={colors.accent} />}
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
-  pressed: { backgroundColor: colors.pressed },
   text: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Film } from '../../ui/icons';
 import { spacing } from '../../ui/theme';
 import { useApplication, useRecordingsRevision } from '../application-context';
+import { DayRow } from './day-row';
 import { DeleteConfirmation } from './delete-confirmation';
 import { FragmentRow } from './fragment-row';
 import { GroupRow } from './group-row';
@@ -16,15 +17,15 @@ const INITIAL_ROW_COUNT = 12;
 
 export function RecordingsTree({ selectedFragmentId }: { selectedFragmentId?: string }): ReactNode {
   const { t } = useTranslation();
-  const { recordings } = useApplication();
+  const application = useApplication();
   const [expandedKeys, setExpandedKeys] = useState(() =>
-    getInitialExpandedKeys(recordings, selectedFragmentId),
+    getInitialExpandedKeys(application.recordings, selectedFragmentId),
   );
   const [fragmentToDelete, setFragmentToDelete] = useState<ListedFragment | null>(null);
   const list = useRef<FlatList<TreeRow>>(null);
 
   useRecordingsRevision();
-  const rows = buildTreeRows(recordings, expandedKeys);
+  const rows = buildTreeRows(application, expandedKeys);
   const selectedIndex = rows.findIndex((row) => row.key === selectedFragmentId);
 
   function scrollToSelectedRow(): void {
@@ -39,6 +40,7 @@ export function RecordingsTree({ selectedFragmentId }: { selectedFragmentId?: st
   }
 
   function renderRow({ item: row }: { item: TreeRow }): ReactElement {
+    if (row.kind === 'day') return <DayRow day={row} />;
     if (row.kind !== 'fragment')
       return <GroupRow group={row} onToggle={() => toggleGroup(row.key)} />;
     return (

@@ -1,20 +1,36 @@
+import type { Application } from '../../application';
 import type { FragmentGroup, ListedFragment, RecordingsController } from '../../recordings/types';
+import type { ElectionInfo } from '../../setup/types';
 
 export interface GroupTreeRow extends FragmentGroup {
   kind: 'date' | 'hour';
   expanded: boolean;
 }
 
-export type TreeRow = GroupTreeRow | { kind: 'fragment'; key: string; fragment: ListedFragment };
+export interface DayTreeRow {
+  kind: 'day';
+  key: string;
+  sessionId: string;
+  election: ElectionInfo;
+}
+
+export type TreeRow =
+  GroupTreeRow | DayTreeRow | { kind: 'fragment'; key: string; fragment: ListedFragment };
 
 /** Flattens the tree. Only the children of `expandedKeys` are queried. */
-export function buildTreeRows(recordings: RecordingsController, expandedKeys: string[]): TreeRow[] {
+export function buildTreeRows(
+  { recordings, handOver }: Application,
+  expandedKeys: string[],
+): TreeRow[] {
   const rows: TreeRow[] = [];
   for (const date of recordings.listDates()) {
     const dateExpanded = expandedKeys.includes(date.key);
     rows.push({ ...date, kind: 'date', expanded: dateExpanded });
     if (!dateExpanded) continue;
 
+    for (const { sessionId, election } of handOver.listDays(date.key)) {
+      rows.push({ kind: 'day', key: `${date.key}/${sessionId}`, sessionId, election });
+    }
     for (const hour of recordings.listHours(date.key)) {
       const hourExpanded = expandedKeys.includes(hour.key);
       rows.push({ ...hour, kind: 'hour', expanded: hourExpanded });

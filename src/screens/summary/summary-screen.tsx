@@ -11,6 +11,7 @@ import { StatusLabel } from '../../ui/status-label';
 import { spacing } from '../../ui/theme';
 import { useApplication, useRecordingsRevision } from '../application-context';
 import { BoothHeading } from '../booth-heading';
+import { DayTimeline } from '../day/day-timeline';
 import { SummaryFigures } from './summary-figures';
 
 export function SummaryScreen(): ReactNode {
@@ -46,6 +47,7 @@ export function SummaryScreen(): ReactNode {
             )}
           </View>
           <SummaryFigures summary={summary} />
+          <DayTimeline sessionId={sessionId} />
         </>
       ) : (
         <Banner tone="neutral" title={t('summary.notFound')} />

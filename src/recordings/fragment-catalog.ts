@@ -19,7 +19,11 @@ export class FragmentCatalog {
   readonly store = createStore(() => ({ revision: 0 }));
   /** From `volumesChanged`, which drops a card before Android unmounts it; readings do not. */
   volumes: Volume[] = [];
-  private openPath: string | null = null;
+  /** At a rotation the next fragment opens before the previous one closes. */
+  private readonly openPaths = new Set<string>();
+  /** Above 1 only while a stalled disk keeps an ended session's recorder from stopping. */
+  private recorderCount = 0;
+  private importDeferred = false;
   private recorderStop: Promise<unknown> = Promise.resolve();
   private readonly queue = new TaskQueue();
 
@@ -32,6 +36,8 @@ export class FragmentCatalog {
       this.scheduleScan();
       this.incrementRevision();
     });
+    // The operator may have used another app to free the space that a repair needs.
+    services.device.addListener('foregrounded', () => this.scheduleMaintenance());
   }
 
   loadVolumes(): Promise<void> {
@@ -49,14 +55,22 @@ export class FragmentCatalog {
   }
 
   addFragment(opened: OpenedFragment): void {
-    this.openPath = opened.path;
+    this.openPaths.add(opened.path);
     saveFragment(this.services.database, createFragment(opened));
     this.incrementRevision();
   }
 
-  /** Makes `waitUntilIdle` wait for `stop`, which a stalled disk can delay past the session's end. */
+  /** Defers imports: the recorder creates each file before it reports it as opened. */
+  trackRecorderStart(): void {
+    this.recorderCount += 1;
+  }
+
+  /** Makes `waitUntilIdle` wait for `stop`, which a stalled disk delays past the session's end. */
   trackRecorderStop(stop: Promise<unknown>): Promise<unknown> {
-    this.recorderStop = Promise.allSettled([stop]);
+    this.recorderStop = Promise.allSettled([stop]).then(() => {
+      this.recorderCount -= 1;
+      if (this.importDeferred) this.scheduleScan();
+    });
     return stop;
   }
 
@@ -74,12 +88,24 @@ export class FragmentCatalog {
 
   /** In the background: imports unknown files, then repairs and hashes whatever needs it. */
   scheduleScan(): void {
+    this.importDeferred = false;
     for (const volume of this.volumes) {
       for (const directory of listRootDirectories(volume)) {
         this.scheduleStep(`Scanning ${directory}`, () => this.scanDirectory(volume, directory));
       }
     }
     this.scheduleMaintenance();
+  }
+
+  /** A hash marks a fragment as final, so a failed step is tried again at the next maintenance. */
+  scheduleMaintenance(): void {
+    this.scheduleStep('Fragment maintenance', async () => {
+      if (this.volumes.length === 0) await this.loadVolumes();
+      for (const { id, path } of listUnhashedFragments(this.services.database)) {
+        if (this.openPaths.has(path) || !this.isMounted(path)) continue;
+        await this.runStep(`Completing ${path}`, () => completeFragment(this.services, id));
+      }
+    });
   }
 
   async waitUntilIdle(): Promise<void> {
@@ -89,10 +115,11 @@ export class FragmentCatalog {
 
   private closeFragment(closed: ClosedFragment): void {
     const { path, finalized, continuedAtMs } = closed;
-    if (path === this.openPath) this.openPath = null;
+    this.openPaths.delete(path);
     const fragment = getFragmentByPath(this.services.database, path);
     if (!fragment) return this.scheduleScan();
 
+    // Scheduled first, so that it also runs if the following write fails.
     this.scheduleMaintenance();
     const status = finalized ? 'closed' : 'writing';
     saveFragment(this.services.database, {
@@ -108,24 +135,13 @@ export class FragmentCatalog {
     if (files.length === 0) return;
     const knownPaths = new Set(listFragmentPaths(this.services.database));
     for (const { path } of files) {
-      if (knownPaths.has(path) || !this.isAccessible(path)) continue;
+      if (knownPaths.has(path) || !this.isMounted(path)) continue;
+      if (this.recorderCount > 0) {
+        this.importDeferred = true;
+        return;
+      }
       await this.runStep(`Importing ${path}`, () => importFile(this.services, path, target));
     }
-  }
-
-  /** A hash marks a fragment as final, so a failed step is tried again at the next maintenance. */
-  private scheduleMaintenance(): void {
-    this.scheduleStep('Fragment maintenance', async () => {
-      if (this.volumes.length === 0) await this.loadVolumes();
-      for (const { id, path } of listUnhashedFragments(this.services.database)) {
-        if (!this.isAccessible(path)) continue;
-        await this.runStep(`Completing ${path}`, () => completeFragment(this.services, id));
-      }
-    });
-  }
-
-  private isAccessible(path: string): boolean {
-    return path !== this.openPath && this.isMounted(path);
   }
 
   private scheduleStep(description: string, step: () => Promise<void>): void {

@@ -87,6 +87,8 @@ export function createRecordingsController(
         appendFragmentEntry({ database: transaction, device }, 'fragmentDeleted', fragment);
       });
       catalog.incrementRevision();
+      // A repair appends an index, so it may have been waiting for free space.
+      catalog.scheduleMaintenance();
     },
 
     async openRootDirectory() {

@@ -31,8 +31,6 @@ const RUNNING_RULES: Rules[] = [
   applyDeviceRules,
 ];
 
-const STOPPING_RULES: Rules[] = [applyFragmentRules, applyStoppingRules];
-
 // Freezing would reach objects in events, which belong to their emitters.
 const { produce } = new Immer({ autoFreeze: false });
 
@@ -51,8 +49,8 @@ export function reduceSession(
 
   const session = produce(previous, (draft) => {
     draft.eventTime = eventTime;
-    if (!isRunning(draft)) {
-      commands.push(...STOPPING_RULES.flatMap((applyRules) => applyRules(draft, event)));
+    if (draft.state === 'stopping') {
+      commands.push(...applyStoppingRules(draft, event));
       return;
     }
     if (eventTime.monotonicMs >= draft.heartbeatTime.monotonicMs) draft.heartbeatTime = eventTime;

@@ -178,7 +178,7 @@ export class FakeEngine extends EventEmitter<EngineEvents> implements Engine {
 
   /** Rotates to a new fragment in `directory`, with both tracks active. Returns its path. */
   openFragment(directory = this.recordingParameters!.directory) {
-    if (this.openPath) this.closeFragment();
+    const previousPath = this.openPath;
     const { wallTimeMs, monotonicMs } = this.clock;
     const name = `${this.recordingParameters!.fileNamePrefix}_${format(wallTimeMs, 'yyyyMMdd-HHmmss')}`;
     const stem = `${directory}/${format(wallTimeMs, 'yyyy-MM-dd/HH')}/${name}`;
@@ -193,14 +193,15 @@ export class FakeEngine extends EventEmitter<EngineEvents> implements Engine {
       startWallTimeMs: wallTimeMs,
       startMonotonicMs: monotonicMs,
     });
+    if (previousPath) this.closeFragment({ path: previousPath });
     this.updateStatus({ recording: true, videoActive: true, audioActive: true });
     return path;
   }
 
   closeFragment(fields: Partial<ClosedFragment> = {}) {
-    const path = this.openPath!;
+    const path = fields.path ?? this.openPath!;
     const file = this.files.get(path)!;
-    this.openPath = null;
+    if (path === this.openPath) this.openPath = null;
     file.finalized = fields.finalized ?? true;
     this.emitEvent('fragmentClosed', {
       ...this.clock.readClock(),

@@ -4,9 +4,14 @@ import { STOP_TIMEOUT_MS } from '../constants';
 import type { SessionEvent } from '../events';
 import type { SessionModel } from '../model';
 import type { EndReason } from '../types';
+import { applyFragmentRules } from './fragments';
 import { createJournalCommand } from './journal';
 import { endLiveInterval } from './outage';
-import { updateRecordingJournal } from './recording-journal';
+import {
+  applyRecordingJournalRules,
+  journalLostTail,
+  updateRecordingJournal,
+} from './recording-journal';
 
 export function applyLifecycleRules(session: SessionModel, event: SessionEvent): SessionCommand[] {
   switch (event.type) {
@@ -32,12 +37,19 @@ export function applyLifecycleRules(session: SessionModel, event: SessionEvent):
 
 /** The engine session outlives the last fragment, so that ticks can time out a stalled disk. */
 export function applyStoppingRules(session: SessionModel, event: SessionEvent): SessionCommand[] {
+  if (event.type === 'fragmentOpened' || event.type === 'fragmentClosed') {
+    return [...applyRecordingJournalRules(session, event), ...applyFragmentRules(session, event)];
+  }
   const finished = event.type === 'commandSettled' && event.command.type === 'finishCapture';
   const stoppingMs = session.eventTime.monotonicMs - session.heartbeatTime.monotonicMs;
   if (!finished && stoppingMs < STOP_TIMEOUT_MS) return [];
 
   session.state = 'ended';
-  return [{ type: 'stopEngine' }, { type: 'setForegroundService', enabled: false }];
+  return [
+    ...journalLostTail(session),
+    { type: 'stopEngine' },
+    { type: 'setForegroundService', enabled: false },
+  ];
 }
 
 function beginStop(session: SessionModel, endReason: EndReason): SessionCommand[] {

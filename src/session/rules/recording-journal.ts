@@ -2,6 +2,7 @@
  * The journal records gaps in the footage, which differ from the REC badge: a stalled disk loses
  * nothing while the engine's queue holds the frames, and neither may a move to the fallback.
  */
+import type { ClosedFragment } from '../../../modules/webcast';
 import type { RecordingInterruptionCause } from '../../journal/types';
 import type { SessionCommand } from '../commands';
 import { MIN_RECORDING_GAP_MS } from '../constants';
@@ -19,9 +20,7 @@ export function applyRecordingJournalRules(
     case 'fragmentOpened':
       return beginFragment(session, event.fragment.path, event.fragment.startMonotonicMs);
     case 'fragmentClosed':
-      if (fragment?.path === event.fragment.path) {
-        fragment.endMonotonicMs = fragment.startMonotonicMs + event.fragment.durationMs;
-      }
+      endFragment(session, event.fragment);
       return [];
     case 'storageFailed':
       if (event.error.cause !== 'overflow') return [];
@@ -50,12 +49,23 @@ export function updateRecordingJournal(session: SessionModel): SessionCommand[] 
   return journalInterruption(session, estimateLastActivityMs(session), 'captureLost');
 }
 
+/** At Stop, the engine discards the frames that it has been unable to write. */
+export function journalLostTail(session: SessionModel): SessionCommand[] {
+  const { fault, fragment } = session.recorder;
+  const endMs = fragment?.endMonotonicMs ?? Infinity;
+  const tailLost = session.heartbeatTime.monotonicMs - endMs >= MIN_RECORDING_GAP_MS;
+  return fault && tailLost ? journalInterruption(session, endMs, fault) : [];
+}
+
 function beginFragment(
   session: SessionModel,
   path: string,
   startMonotonicMs: number,
 ): SessionCommand[] {
   const { recorder } = session;
+  // After a stall, queued fragments open in any order.
+  if (recorder.fragment && startMonotonicMs < recorder.fragment.startMonotonicMs) return [];
+
   const previousEndMs = recorder.fragment?.endMonotonicMs ?? startMonotonicMs;
   recorder.fragment = { path, startMonotonicMs, endMonotonicMs: null };
   const commands =
@@ -63,6 +73,11 @@ function beginFragment(
       ? journalInterruption(session, previousEndMs, recorder.fault ?? 'captureLost')
       : [];
   return [...commands, ...journalStart(session)];
+}
+
+function endFragment({ recorder }: SessionModel, { path, durationMs }: ClosedFragment): void {
+  const { fragment } = recorder;
+  if (fragment?.path === path) fragment.endMonotonicMs = fragment.startMonotonicMs + durationMs;
 }
 
 function journalStart(session: SessionModel): SessionCommand[] {
@@ -84,10 +99,14 @@ function journalInterruption(
   cause: RecordingInterruptionCause,
 ): SessionCommand[] {
   const { recorder } = session;
-  if (recorder.journaled?.recording === false) return [];
-
-  const { monotonicMs: startedMs } = recorder.journaled ?? session.startTime;
-  const monotonicMs = Math.max(lastFrameMonotonicMs, startedMs);
+  const { journaled } = recorder;
+  let monotonicMs = lastFrameMonotonicMs;
+  if (journaled?.recording) {
+    monotonicMs = Math.max(monotonicMs, journaled.monotonicMs);
+  } else if (journaled && journaled.monotonicMs - monotonicMs < MIN_RECORDING_GAP_MS) {
+    // A second entry is needed only if the interruption turns out to have begun earlier.
+    return [];
+  }
   recorder.journaled = { recording: false, monotonicMs };
   return [createJournalCommand(session, 'recordingInterrupted', { monotonicMs, cause })];
 }

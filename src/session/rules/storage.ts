@@ -13,7 +13,8 @@ export function applyStorageRules(session: SessionModel, event: SessionEvent): S
   switch (event.type) {
     case 'tick':
       expireProbes(session);
-      return [];
+      // A stalled card can block the readings too, so a switch cannot depend on new ones.
+      return storage.volumes.length > 0 ? evaluateStorage(session) : [];
     case 'readingsReceived':
       storage.volumes = event.readings.volumes;
       return [...evaluateStorage(session), ...requestProbes(session)];

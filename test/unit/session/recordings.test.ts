@@ -56,6 +56,17 @@ describe('a fragment', () => {
     expect(listAllFragments(app)).toMatchObject([{ status: 'recovered', durationSec: 8 }]);
   });
 
+  test('that a full disk kept from repair is repaired when the app is reopened', async () => {
+    const app = await startLiveSession();
+    await app.advanceTime();
+    jest.spyOn(app.engine.handlers, 'repairFragment').mockImplementationOnce(rejectCall);
+    app.engine.failWrite();
+    await app.recordings.waitUntilIdle();
+    app.device.emitEvent('foregrounded', {});
+    await app.recordings.waitUntilIdle();
+    expect(listAllFragments(app)).toMatchObject([{ status: 'recovered' }]);
+  });
+
   test('on an SD card that is being ejected is not opened again', async () => {
     const app = await startLiveSession({ storageTarget: 'sd' }, insertSdCard);
     app.device.emitEvent('volumesChanged', { volumes: [INTERNAL_VOLUME] });
@@ -193,6 +204,17 @@ describe('a file with no row', () => {
       startedAt: new Date(2026, 3, 23, 7, 30).toISOString(),
       sha256: expect.any(String),
     });
+  });
+
+  test('that a scan finds during a session is imported only after Stop', async () => {
+    const app = await startLiveSession();
+    app.engine.files.set(`${SD_VOLUME.publicDirectory}/old.mp4`, { ...CLOSED_FILE });
+    insertSdCard(app);
+    await app.recordings.waitUntilIdle();
+    expect(listAllFragments(app)).toHaveLength(1);
+    await app.session.stopSession();
+    await app.recordings.waitUntilIdle();
+    expect(listAllFragments(app)).toHaveLength(2);
   });
 
   test('joins the session that was running for its booth at its time', async () => {

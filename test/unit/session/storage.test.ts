@@ -110,6 +110,14 @@ describe('an SD card', () => {
     expect(app.notices).toEqual([{ kind: 'sdCardRemoved' }]);
   });
 
+  test('that fails is replaced even while device readings hang', async () => {
+    const app = await startLiveSession(ON_SD_CARD, insertSdCard);
+    app.device.getReadings = hangForever;
+    app.engine.failWrite();
+    await app.advanceTime();
+    expect(app.engine.recordingParameters).toMatchObject(ON_INTERNAL_STORAGE);
+  });
+
   test('is not used again when it returns', async () => {
     const app = await startLiveSession(ON_SD_CARD, insertSdCard);
     app.device.changeVolumes([INTERNAL_VOLUME]);

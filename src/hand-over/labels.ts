@@ -70,6 +70,14 @@ export function listDayFigures(t: TFunction, day: BoothDay): { label: string; va
   ];
 }
 
+export function listDayRemarks(t: TFunction, { sessions }: BoothDay): string[] {
+  const remarks = [];
+  if (sessions.length > 1)
+    remarks.push(t('handOver.sessionCount', { sessionCount: sessions.length }));
+  if (sessions.at(-1)?.endCause === 'crashed') remarks.push(t('handOver.endedByCrash'));
+  return remarks;
+}
+
 export function formatEarlierVersion(t: TFunction, handOver: HandOver): string {
   return t('handOver.earlierVersion', {
     version: handOver.version,

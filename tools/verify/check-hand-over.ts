@@ -8,7 +8,7 @@ import { readJournalFiles } from './journal';
 import type { DirectoryListing } from './list-files';
 import type { Manifest, ManifestEntry } from './manifest';
 import { hashFile } from './read-file';
-import { collectPartFingerprints, listPartEntries } from './select-manifests';
+import { hasPart } from './select-manifests';
 
 export interface CheckContext {
   root: string;
@@ -60,14 +60,14 @@ async function checkEntry(
 }
 
 function checkFirstPartPresent({ manifests }: CheckContext, manifest: Manifest): Finding[] {
-  if (collectPartFingerprints(manifests).has(manifest.fingerprint)) return [];
+  if (manifests.some((firstPart) => hasPart(firstPart, manifest))) return [];
   const detail = 'no part 1 lists this part; copy the footage from the phone’s other storage too';
   return [{ kind: 'MISSING', path: manifest.directory, detail }];
 }
 
 function checkOtherPartsPresent({ manifests }: CheckContext, manifest: Manifest): Finding[] {
   const detail = 'the footage that this file lists; copy it from the phone’s other storage';
-  return listPartEntries(manifest)
+  return manifest.partEntries
     .filter(({ sha256 }) => !manifests.some((other) => other.fingerprint === sha256))
     .map(({ path }) => ({ kind: 'MISSING', path, detail }));
 }

@@ -3,6 +3,7 @@ import { basename, dirname, join, resolve } from 'node:path';
 import {
   DIRECTORY_NAME_PREFIX,
   type DirectoryName,
+  isPartManifestName,
   MANIFEST_FILE_NAME,
   parseDirectoryName,
 } from '../../src/hand-over/files/file-names';
@@ -19,6 +20,8 @@ export interface Manifest extends DirectoryName {
   directory: string;
   fingerprint: string;
   entries: ManifestEntry[];
+  /** The entries whose hash is the fingerprint of another part. */
+  partEntries: ManifestEntry[];
   invalidLineNumbers: number[];
 }
 
@@ -46,13 +49,16 @@ export function readManifest(listing: DirectoryListing, directory: string): Mani
     directory,
     fingerprint: hashBytes(bytes),
     entries: [],
+    partEntries: [],
     invalidLineNumbers: [],
   };
   const lines = new TextDecoder().decode(bytes).split(/\r?\n/);
   for (const [index, line] of lines.entries()) {
     const [, sha256, path] = LINE_PATTERN.exec(line.trim()) ?? [];
     if (sha256 && path) {
-      manifest.entries.push({ sha256: sha256.toLowerCase(), path: resolve(directory, path) });
+      const entry = { sha256: sha256.toLowerCase(), path: resolve(directory, path) };
+      manifest.entries.push(entry);
+      if (isPartManifestName(path)) manifest.partEntries.push(entry);
     } else if (line.trim() !== '') {
       manifest.invalidLineNumbers.push(index + 1);
     }

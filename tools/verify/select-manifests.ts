@@ -1,15 +1,9 @@
-import { basename, dirname } from 'node:path';
+import { dirname } from 'node:path';
 
-import { isPartManifestName } from '../../src/hand-over/files/file-names';
-import type { Manifest, ManifestEntry } from './manifest';
+import type { Manifest } from './manifest';
 
 export function hasFingerprint(manifest: Manifest, fingerprints: string[]): boolean {
   return fingerprints.some((digits) => manifest.fingerprint.startsWith(digits));
-}
-
-/** The hash of each returned entry is the fingerprint of another part. */
-export function listPartEntries(manifest: Manifest): ManifestEntry[] {
-  return manifest.entries.filter((entry) => isPartManifestName(basename(entry.path)));
 }
 
 /** Selects each hand-over's version on the receipt, or else its latest, with that version's parts. */
@@ -22,17 +16,17 @@ export function selectManifests(manifests: Manifest[], fingerprints: string[]): 
       : versions.every(({ version }) => version <= manifest.version);
   });
 
-  const knownParts = collectPartFingerprints(firstParts);
-  const selectedParts = collectPartFingerprints(selectedFirstParts);
-  return manifests.filter((manifest) =>
-    manifest.partNumber === 1
-      ? selectedFirstParts.includes(manifest)
-      : selectedParts.has(manifest.fingerprint) || !knownParts.has(manifest.fingerprint),
-  );
+  return manifests.filter((manifest) => {
+    if (manifest.partNumber === 1) return selectedFirstParts.includes(manifest);
+    const owners = firstParts.filter(
+      (firstPart) => firstPart.version === manifest.version && hasPart(firstPart, manifest),
+    );
+    return owners.length === 0 || owners.some((owner) => selectedFirstParts.includes(owner));
+  });
 }
 
-export function collectPartFingerprints(manifests: Manifest[]): Set<string> {
-  return new Set(manifests.flatMap(listPartEntries).map((entry) => entry.sha256));
+export function hasPart(firstPart: Manifest, part: Manifest): boolean {
+  return firstPart.partEntries.some((entry) => entry.sha256 === part.fingerprint);
 }
 
 function isSameHandOver(first: Manifest, second: Manifest): boolean {

@@ -9,7 +9,6 @@ import type { Finding } from './finding';
 import { readJournalFiles } from './journal';
 import type { DirectoryListing } from './list-files';
 import type { Manifest } from './manifest';
-import { listPartEntries } from './select-manifests';
 
 /**
  * An unlisted file in a date directory of a checked hand-over is extra, unless a journal declares
@@ -55,7 +54,7 @@ function listDocumentPaths(manifest: Manifest): string[] {
       : [MANIFEST_FILE_NAME];
   return [
     ...names.map((name) => join(manifest.directory, name)),
-    ...listPartEntries(manifest).map((entry) => entry.path),
+    ...manifest.partEntries.map((entry) => entry.path),
   ];
 }
 

@@ -1,7 +1,7 @@
 import type { i18n } from 'i18next';
 
 import { formatFingerprint } from '../files/fingerprint';
-import { formatDayTitle } from '../labels';
+import { formatDayTitle, listDayRemarks } from '../labels';
 import { html } from './html';
 import {
   renderBoothDetails,
@@ -53,14 +53,13 @@ export function renderReport({ t, language }: i18n, data: ReportData): string {
         </div>
         <h2>3. ${t('handOver.timeline')}</h2>
         ${renderTimelineFigure(t, day)}
+        ${listDayRemarks(t, day).map((remark) => html`<p>${remark}</p>`)}
         <h2>4. ${t('handOver.breaks')}</h2>
         ${renderBreakTable(t, day)}
-        <h2>5. ${t('handOver.report.events')}</h2>
-        ${renderEventTable(t, day)}
-        <h2>6. ${t('handOver.report.faults')}</h2>
+        <h2>5. ${t('handOver.report.faults')}</h2>
         ${renderFaultTable(t, inventory)}
         <section class="signatures">
-          <h2>7. ${t('handOver.report.signatures')}</h2>
+          <h2>6. ${t('handOver.report.signatures')}</h2>
           <div class="columns">
             ${renderSignatureFields(t, t('handOver.report.handedOverBy'))}
             ${renderSignatureFields(t, t('handOver.report.receivedBy'))}
@@ -68,7 +67,9 @@ export function renderReport({ t, language }: i18n, data: ReportData): string {
           <p><small>${t('handOver.report.limits')}</small></p>
         </section>
         <section class="annex">
-          <h2>${t('handOver.report.annex')}</h2>
+          <h2>${t('handOver.report.events')}</h2>
+          ${renderEventTable(t, day)}
+          <h2>${t('handOver.report.files')}</h2>
           <p>${t('handOver.report.manifestHash')} <code>${handOver.fingerprint}</code></p>
           ${unrelatedCount > 0 && html`<p>${t('handOver.report.unrelated', { count: unrelatedCount })}</p>`}
           ${renderFileTable(t, inventory)}

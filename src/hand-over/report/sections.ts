@@ -39,8 +39,8 @@ export function renderBoothDetails(t: TFunction, { day, inventory }: ReportData)
     [t('setup.district'), district],
     [t('setup.acNumber'), acNumber],
     [t('setup.psNumber'), psNumber + psSuffix],
-    [t('summary.started'), formatDateAndTime(t, day.start.wallTimeMs)],
-    [t('summary.ended'), formatDateAndTime(t, day.end.wallTimeMs)],
+    [t('handOver.report.started'), formatDateAndTime(t, day.start.wallTimeMs)],
+    [t('handOver.report.ended'), formatDateAndTime(t, day.end.wallTimeMs)],
     [t('handOver.report.footage'), `${fileCount}, ${formatByteSize(t, sizeBytes)}`],
   ]);
 }

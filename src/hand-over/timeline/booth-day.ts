@@ -37,8 +37,11 @@ export function loadBoothDay(database: Database, group: SessionGroup): BoothDay 
   };
 }
 
+/** In the order of writing. */
 export function listDayEntries(day: BoothDay): JournalEntry[] {
-  return day.sessions.flatMap((session) => session.entries);
+  return day.sessions
+    .flatMap((session) => session.entries)
+    .sort((first, second) => first.id - second.id);
 }
 
 export function isDayRunning(day: BoothDay): boolean {

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listDayFigures } from '../../hand-over/labels';
+import { listDayFigures, listDayRemarks } from '../../hand-over/labels';
 import type { BoothDay } from '../../hand-over/timeline/types';
 import { Columns } from '../../ui/columns';
 import { Text } from '../../ui/text';
-import { colors, spacing, tones } from '../../ui/theme';
+import { colors, spacing } from '../../ui/theme';
 import { BreakList } from './break-list';
 import { HandOverSection } from './hand-over-section';
 import { SelectedMoment } from './selected-moment';
@@ -23,7 +23,6 @@ export function DayTimeline({ sessionId }: { sessionId: string }): ReactNode {
 export function DayDetails({ day }: { day: BoothDay }): ReactNode {
   const { t } = useTranslation();
   const [selectedOffsetMs, selectOffset] = useState<number | null>(null);
-  const sessionCount = day.sessions.length;
   return (
     <View style={styles.container}>
       <View style={styles.figures}>
@@ -38,16 +37,11 @@ export function DayDetails({ day }: { day: BoothDay }): ReactNode {
       </View>
       <TimelineChart day={day} selectedOffsetMs={selectedOffsetMs} onSelect={selectOffset} />
       <TimelineLegend segments={day.segments} />
-      {sessionCount > 1 && (
-        <Text variant="caption" color={colors.textMuted}>
-          {t('handOver.sessionCount', { sessionCount })}
+      {listDayRemarks(t, day).map((remark) => (
+        <Text key={remark} variant="caption" color={colors.textMuted}>
+          {remark}
         </Text>
-      )}
-      {day.sessions.at(-1)?.endCause === 'crashed' && (
-        <Text variant="caption" color={tones.warning.text}>
-          {t('handOver.endedByCrash')}
-        </Text>
-      )}
+      ))}
       <SelectedMoment day={day} offsetMs={selectedOffsetMs} onSelect={selectOffset} />
       <Columns left={<BreakList day={day} />} right={<HandOverSection key={day.id} day={day} />} />
     </View>

@@ -150,6 +150,15 @@ test('markup in a name stays text in the report', async () => {
   expect(readFile('report.html')).not.toContain('<script');
 });
 
+test.each(['en', 'hi'])('the report in %s has no unfilled placeholder', async (language) => {
+  const app = await recordDay({}, (services) => {
+    services.getLanguageTags = () => [language];
+  });
+  const report = (await prepareLatestDay(app)).readFile('report.html');
+  expect(report).toContain(`<html lang="${language}">`);
+  expect(report).not.toMatch(/\{\{|undefined|NaN/);
+});
+
 test('the report is shared as HTML', async () => {
   const app = await recordDay();
   const handOver = await prepareLatestDay(app);

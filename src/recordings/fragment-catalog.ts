@@ -46,7 +46,7 @@ export class FragmentCatalog {
     });
   }
 
-  isMounted(path: string): boolean {
+  isOnMountedVolume(path: string): boolean {
     return findRootDirectory(this.volumes, path) !== undefined;
   }
 
@@ -78,7 +78,7 @@ export class FragmentCatalog {
   repairFragments(): Promise<void> {
     return this.queue.enqueueTask(async () => {
       for (const fragment of listUnhashedFragments(this.services.database)) {
-        if (fragment.status !== 'writing' || !this.isMounted(fragment.path)) continue;
+        if (fragment.status !== 'writing' || !this.isOnMountedVolume(fragment.path)) continue;
         await this.runStep(`Repairing ${fragment.path}`, () =>
           repairFragment(this.services, fragment),
         );
@@ -102,7 +102,7 @@ export class FragmentCatalog {
     this.scheduleStep('Fragment maintenance', async () => {
       if (this.volumes.length === 0) await this.loadVolumes();
       for (const { id, path } of listUnhashedFragments(this.services.database)) {
-        if (this.openPaths.has(path) || !this.isMounted(path)) continue;
+        if (this.openPaths.has(path) || !this.isOnMountedVolume(path)) continue;
         await this.runStep(`Completing ${path}`, () => completeFragment(this.services, id));
       }
     });
@@ -135,7 +135,7 @@ export class FragmentCatalog {
     if (files.length === 0) return;
     const knownPaths = new Set(listFragmentPaths(this.services.database));
     for (const { path } of files) {
-      if (knownPaths.has(path) || !this.isMounted(path)) continue;
+      if (knownPaths.has(path) || !this.isOnMountedVolume(path)) continue;
       if (this.recorderCount > 0) {
         this.importDeferred = true;
         return;

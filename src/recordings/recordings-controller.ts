@@ -28,7 +28,7 @@ export function createRecordingsController(
     const { sessionId, state } = session.store.getState();
     const inRunningSession =
       sessionId !== null && fragment.sessionId === sessionId && state !== 'ended';
-    const absent = !catalog.isMounted(fragment.path);
+    const absent = !catalog.isOnMountedVolume(fragment.path);
     return { ...fragment, absent, deletable: !absent && !inRunningSession };
   }
 

@@ -6,18 +6,12 @@ import { INACTIVITY_TIMEOUT_MS } from './constants';
 import { saveSession } from './session-repository';
 import type { Session } from './types';
 
-/** Ends, at its last sign of life, a session whose process died. Its fragments are repaired. */
+/** Ends, at its last sign of life, a session whose process died. Call it after the repairs. */
 export function closeInterruptedSession(
   database: Database,
   session: Session,
   permissionRevoked: boolean,
 ): void {
-  if (session.state === 'stopping') {
-    // Stop was confirmed, and the journal already has `sessionEnded`.
-    saveSession(database, { ...session, state: 'ended', endedAt: session.heartbeatAt });
-    return;
-  }
-
   function appendEntry(kind: JournalKind, elapsedMs: number, cause: string | null): void {
     const occurredAt = formatSessionTime(session, elapsedMs);
     const entry = { sessionId: session.id, kind, occurredAt, elapsedMs, cause, detail: null };
@@ -28,6 +22,12 @@ export function closeInterruptedSession(
   if (session.elapsedMs - footageEndMs > INACTIVITY_TIMEOUT_MS && wasRecording(database, session)) {
     // The frames were waiting for a stalled disk, or their file is beyond repair.
     appendEntry('recordingInterrupted', footageEndMs, 'writeFailed');
+  }
+
+  if (session.state === 'stopping') {
+    // Stop was confirmed, and the journal already has `sessionEnded`.
+    saveSession(database, { ...session, state: 'ended', endedAt: session.heartbeatAt });
+    return;
   }
 
   // Footage is usually newer than the heartbeat, which is written once per tick.

@@ -85,6 +85,7 @@ export class CommandExecutor {
 
     switch (command.type) {
       case 'startEngine':
+        catalog.trackRecorderStart();
         return engine.executeCommand('startSession', ENGINE_SESSION_PARAMETERS);
       case 'stopEngine':
         return catalog.trackRecorderStop(engine.executeCommand('stopSession', {}));

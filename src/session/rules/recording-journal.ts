@@ -15,7 +15,6 @@ export function applyRecordingJournalRules(
   session: SessionModel,
   event: SessionEvent,
 ): SessionCommand[] {
-  const { fragment } = session.recorder;
   switch (event.type) {
     case 'fragmentOpened':
       return beginFragment(session, event.fragment.path, event.fragment.startMonotonicMs);

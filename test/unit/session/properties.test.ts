@@ -1,5 +1,5 @@
 /** Runs the whole application on fake services through random sequences of actions. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   flushPromises,

@@ -1,7 +1,11 @@
 import { once } from 'node:events';
 
+import { eq } from 'drizzle-orm';
+
 import { type Application, createApplication } from '../../src/application';
-import type { Services } from '../../src/services';
+import { migrateDatabase } from '../../src/database/migrate-database';
+import { fragments } from '../../src/database/schema';
+import type { Database, Services } from '../../src/services';
 import type { SetupInput } from '../../src/setup/types';
 import { startEngineProcess } from '../host/engine-process';
 import { HostClient } from '../host/host-client';
@@ -25,6 +29,8 @@ export interface BoothOptions {
 /** The real app and engine without screens, launched and recovered, with no session started. */
 export interface Booth {
   application: Application;
+  /** The fragments that this launch recovered. */
+  recoveredCount: number;
   host: HostClient;
   device: BoothDevice;
   clock: ClockDriver;
@@ -92,11 +98,17 @@ export async function startBooth(options: BoothOptions): Promise<Booth> {
   };
 
   try {
+    await migrateDatabase(services.database);
+    const previousRecoveredCount = await countRecoveredFragments(services.database);
     const application = await createApplication(services);
+    await application.recordings.waitUntilIdle();
+    const recoveredCount =
+      (await countRecoveredFragments(services.database)) - previousRecoveredCount;
     const waitForCapture = (seconds: number): Promise<void> =>
       clock.waitUntil(camera.startMs + seconds * 1000);
     return {
       application,
+      recoveredCount,
       host,
       device,
       clock,
@@ -109,4 +121,8 @@ export async function startBooth(options: BoothOptions): Promise<Booth> {
     await kill();
     throw error;
   }
+}
+
+function countRecoveredFragments(database: Database): Promise<number> {
+  return database.$count(fragments, eq(fragments.status, 'recovered'));
 }

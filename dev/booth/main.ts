@@ -23,7 +23,7 @@ async function runBooth(): Promise<void> {
   });
   void booth.engineExit.then(() => exitWithError(new Error('The engine ended unexpectedly.')));
   const { session, setup, recordings, handOver } = booth.application;
-  printEvent('recovered', { count: session.store.getState().recovery?.fragmentCount ?? 0 });
+  printEvent('recovered', { count: booth.recoveredCount });
 
   if (flags.seconds !== 0) {
     await setup.saveSetup(setupInput);

@@ -6,17 +6,28 @@ export function printEvent(event: string, fields: object): void {
 
 /** Prints the session's progress to standard output, one JSON object per line. */
 export function printSessionEvents({ application, host }: Booth): void {
-  application.session.store.subscribe(({ state, metrics, alerts }, previous) => {
+  const { store } = application.session;
+  store.subscribe(({ state, alerts }, previous) => {
     if (state !== previous.state) printEvent('stateChanged', { state });
-    if (metrics && metrics !== previous.metrics) {
-      printEvent('metrics', { uploadKbps: metrics.uploadKbps, quality: metrics.quality });
-    }
     for (const alert of alerts) {
       if (!previous.alerts.includes(alert)) printEvent('alert', { alert });
     }
   });
+
+  // A microtask runs after the session's own listener has updated the store.
+  host.addListener('metrics', () =>
+    queueMicrotask(() => {
+      const { metrics } = store.getState();
+      if (metrics)
+        printEvent('metrics', { uploadKbps: metrics.uploadKbps, quality: metrics.quality });
+    }),
+  );
+  host.addListener('error', ({ code, cause, message }) =>
+    queueMicrotask(() => {
+      // The session ignores a refusal while it is still looking for the server's login form.
+      const isReported = code === 'storage' || store.getState().outage?.lastFailure.cause === cause;
+      if (isReported) printEvent('error', { code, cause, message });
+    }),
+  );
   host.addListener('fragmentClosed', ({ path }) => printEvent('fragmentClosed', { path }));
-  host.addListener('error', ({ code, cause, message }) => {
-    printEvent('error', { code, cause, message });
-  });
 }

@@ -68,3 +68,9 @@ internal fun UplinkFixture.startServer(
     tlsContext: SSLContext? = null,
     script: MockConnection.() -> Unit = { receiveStream() },
 ) = closeAfterTest(MockRtmpServer(tlsContext, script))
+
+/** Returns the `error` event of an attempt on a server that runs [script]. */
+internal fun UplinkFixture.getErrorFrom(script: MockConnection.() -> Unit): Map<String, Any?> {
+    connect(startServer(script = script).endpoint)
+    return waitForError()
+}

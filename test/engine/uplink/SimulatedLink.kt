@@ -3,6 +3,8 @@ package webcast.engine.uplink
 import webcast.engine.media.Frame
 import kotlin.random.Random
 
+const val CLEAN_LINK_KBPS = 10_000
+
 class Arrival(val frame: Frame, val timeNs: Long)
 
 /** A bottleneck with an unlimited buffer. It confirms delivery as an RTMP server that answers pings does. */

@@ -39,6 +39,9 @@ internal abstract class UplinkFixture {
     val errors get() = events.getEvents("error")
     val linkStates get() = events.getEvents("stateChanged").map { it["linkState"] }
 
+    /** Starting a stream sets the encoder's bit rate. */
+    val isStreamStarted get() = encoder.bitrateRequestsKbps.isNotEmpty()
+
     @AfterTest
     fun releaseResources() {
         uplink.endSession()
@@ -68,6 +71,15 @@ internal abstract class UplinkFixture {
 
     fun offerFrames(frames: List<Frame>) = frames.forEach(uplink::offerFrame)
 
+    /** Connects, and returns when the server has all of [frames], which begin with one frame of each track. */
+    fun publishFrames(endpoint: Map<String, Any?>, frames: List<Frame>) {
+        connect(endpoint)
+        for (part in listOf(frames.take(2), frames.drop(2))) {
+            offerFrames(part)
+            waitUntilDelivered(part)
+        }
+    }
+
     /** Offers [frames] from another thread at [speed] times real time, and moves the session clock with them. */
     fun startFeed(frames: List<Frame> = TestClip().createFrames(durationMs = 300_000), speed: Int = 10): Thread {
         val feed = thread {
@@ -87,6 +99,15 @@ internal abstract class UplinkFixture {
     fun waitUntilLive() = waitUntil("the link is live") {
         check(getError() == null) { "Attempt failed: ${getError()}" }
         getStatus()["linkState"] == "live"
+    }
+
+    /** Waits until the metrics account for every byte of [frames]. Over 8 ms, a rate in kbps is a count of bytes. */
+    fun waitUntilDelivered(frames: List<Frame>) {
+        var remainingBytes = frames.sumOf { it.data.size }
+        waitUntil("${frames.size} frames are delivered") {
+            remainingBytes -= uplink.collectMetrics(intervalMs = 8)["uploadKbps"] as Int
+            remainingBytes == 0
+        }
     }
 
     /** Returns the `error` event of the latest attempt. */

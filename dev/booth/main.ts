@@ -1,10 +1,16 @@
 /** `npm run booth`: one session with no screen. */
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { buildEndpoint } from '../../src/link/endpoint';
+import { createLinkPlan } from '../../src/link/link-plan';
 import { buildEngine } from '../host/build-engine';
 import { type Booth, startBooth } from './booth';
 import { openClip } from './clip';
 import { createSetupInput } from './flag-setup';
 import { type Flags, parseFlags } from './flags';
 import { printEvent, printSessionEvents } from './print-events';
+
+const SRT_SHUTDOWN_MS = 1000;
 
 async function runBooth(): Promise<void> {
   // npm runs scripts in the project's directory, but paths are relative to the user's.
@@ -47,10 +53,19 @@ async function runSession(booth: Booth, flags: Flags): Promise<void> {
   printSessionEvents(booth);
   await session.startSession();
   await Promise.race([booth.waitForCapture(flags.seconds ?? Infinity), interrupted]);
+  const wasLive = session.store.getState().state === 'live';
   await session.stopSession();
+  if (wasLive) await waitForRetransmissions(booth);
 
   const { reconnectCount, liveSeconds } = session.getLatestSummary()!;
   printEvent('summary', { reconnectCount, liveSeconds });
+}
+
+/** After Stop, SRT resends lost packets for as long as the server can use them, then shuts down. */
+async function waitForRetransmissions({ application }: Booth): Promise<void> {
+  const profile = application.setup.store.getState().profile!;
+  const endpoint = buildEndpoint(profile, createLinkPlan(profile));
+  if (endpoint.protocol === 'srt') await sleep(endpoint.latencyMs + SRT_SHUTDOWN_MS);
 }
 
 function exitWithError(error: Error): never {

@@ -30,7 +30,7 @@ export interface Packet {
   hash: string;
 }
 
-function runProgram(name: 'ffmpeg' | 'ffprobe', args: string[]) {
+export function runProgram(name: 'ffmpeg' | 'ffprobe', args: string[]) {
   return promisify(execFile)(findProgram(name), ['-v', 'error', ...args], { maxBuffer: 2 ** 28 });
 }
 

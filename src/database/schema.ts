@@ -3,6 +3,7 @@ import { isNull } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { AntiFlicker, CameraFacing, StorageTarget } from '../../modules/webcast';
+import type { CopySource } from '../hand-over/types';
 import type { JournalKind } from '../journal/types';
 import type { FragmentStatus } from '../recordings/types';
 import type { SessionState } from '../session/types';
@@ -125,9 +126,7 @@ export const handOvers = sqliteTable('hand_overs', {
   preparedAt: text('prepared_at').notNull(),
   fingerprint: text('fingerprint').notNull(),
   directory: text('directory').notNull(),
-  copySources: text('copy_sources', { mode: 'json' })
-    .$type<{ storageTarget: StorageTarget; directory: string }[]>()
-    .notNull(),
+  copySources: text('copy_sources', { mode: 'json' }).$type<CopySource[]>().notNull(),
   faultyFileCount: integer('faulty_file_count').notNull(),
   journalEntryCount: integer('journal_entry_count').notNull(),
   journalCsv: text('journal_csv').notNull(),

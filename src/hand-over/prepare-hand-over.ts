@@ -6,7 +6,7 @@ import type { Services } from '../services';
 import { isIntact } from './files/file-status';
 import { buildInventory } from './files/inventory';
 import { formatJournalCsv } from './files/journal-csv';
-import { listCopySources, type Part, splitIntoParts } from './files/parts';
+import { getCopySource, type Part, splitIntoParts } from './files/parts';
 import { writeParts, writeReport } from './files/write-files';
 import { insertHandOver, listHandOvers } from './hand-over-repository';
 import { renderReport } from './report/report';
@@ -46,7 +46,7 @@ export async function prepareHandOver(
     version,
     preparedAt: equalVersion?.preparedAt ?? new Date(device.readClock().wallTimeMs).toISOString(),
     ...(await writeParts(engine, { day, version, parts, journalCsv })),
-    copySources: parts.flatMap(listCopySources),
+    copySources: parts.map(getCopySource),
     faultyFileCount:
       inventory.files.filter((file) => !isIntact(file.status)).length +
       inventory.deletedFiles.length,

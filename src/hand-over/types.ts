@@ -10,10 +10,11 @@ export interface DayLink {
   startedAt: string;
 }
 
-/** A date directory that holds footage or hand-over files of the day. */
+/** The date directories, in one `Recordings` directory, that hold files of the hand-over. */
 export interface CopySource {
   storageTarget: StorageTarget;
-  directory: string;
+  rootDirectory: string;
+  dates: string[];
 }
 
 export interface HandOver {

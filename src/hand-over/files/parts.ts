@@ -46,10 +46,7 @@ export function getManifestPath(part: Part, file: InventoryFile): string {
     : `../../${file.relativePath}`;
 }
 
-export function listCopySources(part: Part): CopySource[] {
-  const dates = new Set([part.date, ...part.files.map((file) => file.date)]);
-  return [...dates].map((date) => ({
-    storageTarget: part.storageTarget,
-    directory: `${part.rootDirectory}/${date}`,
-  }));
+export function getCopySource({ storageTarget, rootDirectory, date, files }: Part): CopySource {
+  const dates = new Set([date, ...files.map((file) => file.date)]);
+  return { storageTarget, rootDirectory, dates: [...dates] };
 }

@@ -20,6 +20,7 @@ export function HandOverSteps({ preparedHandOver }: { preparedHandOver: HandOver
   const { t } = useTranslation();
   const { handOver } = useApplication();
   const { fingerprint, version, preparedAt, copySources, faultyFileCount } = preparedHandOver;
+  const directoryCount = copySources.flatMap((source) => source.dates).length;
   return (
     <>
       {faultyFileCount > 0 && (
@@ -40,13 +41,17 @@ export function HandOverSteps({ preparedHandOver }: { preparedHandOver: HandOver
         </Text>
       </View>
 
-      <StepTitle number={2} title={t('handOver.copyHint', { count: copySources.length })} />
-      {copySources.map(({ storageTarget, directory }) => (
-        <Text key={directory} selectable variant="caption">
-          {t(`common.storage.${storageTarget}`)}
-          {directory.replace(MOUNT_POINT, '').replaceAll('/', ' › ')}
-        </Text>
+      <StepTitle number={2} title={t('handOver.copyHint', { count: directoryCount })} />
+      {copySources.map(({ storageTarget, rootDirectory, dates }) => (
+        <View key={rootDirectory} accessible>
+          <Text variant="caption" color={colors.textMuted}>
+            {t(`common.storage.${storageTarget}`)}
+            {rootDirectory.replace(MOUNT_POINT, '').replaceAll('/', ' › ')} ›
+          </Text>
+          <Text variant="label">{dates.join(', ')}</Text>
+        </View>
       ))}
+      {copySources.length > 1 && <Text variant="caption">{t('handOver.twoVolumesHint')}</Text>}
 
       <StepTitle number={3} title={t('handOver.reportHint')} />
       <Button

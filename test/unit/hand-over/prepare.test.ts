@@ -109,8 +109,12 @@ test('fragments on a removed card are stated as absent', async () => {
 test('the directories to copy include both volumes', async () => {
   const { copySources } = await prepareLatestDay(await recordTwoVolumeDay());
   expect(copySources).toEqual([
-    { storageTarget: 'sd', directory: `${SD_VOLUME.publicDirectory}/2026-04-23` },
-    { storageTarget: 'internal', directory: `${INTERNAL_VOLUME.publicDirectory}/2026-04-23` },
+    { storageTarget: 'sd', rootDirectory: SD_VOLUME.publicDirectory, dates: ['2026-04-23'] },
+    {
+      storageTarget: 'internal',
+      rootDirectory: INTERNAL_VOLUME.publicDirectory,
+      dates: ['2026-04-23'],
+    },
   ]);
 });
 

@@ -2,7 +2,7 @@ import { electionInfo, settings, SINGLETON_ROW_ID, streamProfiles } from '../dat
 import { describeServer } from '../link/server-url';
 import type { Database, SecretStore } from '../services';
 import { readProfileSecrets } from './profile-secrets';
-import type { Settings, SetupState, StreamProfile } from './types';
+import type { LoginForm, Settings, SetupState, StreamProfile } from './types';
 
 const DEFAULT_SETTINGS: Settings = {
   storageTarget: 'internal',

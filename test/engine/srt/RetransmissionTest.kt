@@ -15,6 +15,7 @@ class RetransmissionTest {
 
     @Test
     fun `a NAK repeated within the round trip causes no second copy`() {
+        connection.advanceTime(durationMs = 100)
         connection.receivePacket(createNak(1 to 1))
         connection.advanceTime(durationMs = 20)
 

@@ -75,9 +75,10 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
   },
   smallBanner: { paddingVertical: spacing.xs },
+  // No `flexShrink`: Yoga ignores the `flexBasis` of a sole child that both grows and shrinks.
   message: {
+    maxWidth: '100%',
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 280,
     flexDirection: 'row',
     alignItems: 'center',

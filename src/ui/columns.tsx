@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useTextScale } from './text-scale';
 import { colors, spacing } from './theme';
 
 /** In dp at the default text size. */
@@ -15,8 +16,7 @@ interface ColumnsProps {
 
 /** Two columns, which stack when the text is too large for both. */
 export function Columns({ left, right, rightFlex = 1 }: ColumnsProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const sideBySide = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const sideBySide = useWindowDimensions().width / useTextScale() >= MIN_TWO_COLUMN_WIDTH;
   return (
     <View style={[styles.container, sideBySide && styles.row]}>
       <View style={[styles.column, sideBySide && { flex: 1 }]}>{left}</View>

@@ -5,7 +5,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ButtonRow } from './button-row';
 import { DoubleRule } from './double-rule';
 import { MaxFontScaleContext, Text } from './text';
+import { useTextScale } from './text-scale';
 import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from './theme';
+
+const BASE_WIDTH = 500;
 
 interface DialogProps {
   title: string;
@@ -17,12 +20,17 @@ interface DialogProps {
 
 /** A modal question, shown for as long as it is mounted. */
 export function Dialog({ title, body, actions, onDismiss }: DialogProps): ReactNode {
+  const maxWidth = BASE_WIDTH * useTextScale();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
       {/* A modal is a separate Android window, which the app's gesture root does not reach. */}
       <GestureHandlerRootView style={styles.backdrop}>
-        <View style={styles.dialog}>
-          <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+        <View style={[styles.dialog, { maxWidth }]}>
+          <ScrollView
+            persistentScrollbar
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             <Text role="heading" variant="title">
               {title}
             </Text>
@@ -48,7 +56,6 @@ const styles = StyleSheet.create({
   },
   dialog: {
     width: '100%',
-    maxWidth: 500,
     maxHeight: '100%',
     gap: spacing.lg,
     padding: spacing.xl,
@@ -57,6 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
     backgroundColor: colors.surface,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.xs },
   body: { marginTop: spacing.sm },
 });

@@ -7,7 +7,10 @@ import { IconButton } from './icon-button';
 import { ArrowLeft } from './icons';
 import { Logo } from './logo';
 import { MaxFontScaleContext, Text } from './text';
+import { useIsTablet } from './text-scale';
 import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from './theme';
+
+const MIN_TITLE_WIDTH = 136;
 
 export interface PageHeaderProps {
   title: string;
@@ -19,16 +22,17 @@ export interface PageHeaderProps {
 
 export function PageHeader({ title, onBack, actions }: PageHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const tablet = useIsTablet();
   return (
     <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
       <View style={styles.header}>
-        <View style={styles.row}>
+        <View style={[styles.row, tablet && styles.tabletRow]}>
           {onBack ? (
             <View style={styles.back}>
               <IconButton icon={ArrowLeft} accessibleName={t('common.back')} onPress={onBack} />
             </View>
           ) : (
-            <Logo size={40} />
+            <Logo size={tablet ? 56 : 40} />
           )}
           <Text role="heading" variant="title" style={styles.title}>
             {title}
@@ -46,9 +50,14 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget + spacing.md,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: spacing.xs,
     gap: spacing.sm,
   },
+  tabletRow: { paddingTop: spacing.xl, paddingBottom: spacing.md },
   back: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-  title: { flex: 1, paddingLeft: spacing.xs, paddingTop: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 0, flexBasis: MIN_TITLE_WIDTH, paddingLeft: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { FieldLabel } from './field-label';
 import { IconButton } from './icon-button';
 import { Eye, EyeOff } from './icons';
 import { Text } from './text';
+import { BaseTextScaleContext } from './text-scale';
 import { colors, sizes, spacing, tones, typography } from './theme';
 
 export interface TextFieldProps extends TextInputProps {
@@ -28,6 +29,7 @@ export function TextField({
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const fontSize = typography.body.fontSize * use(BaseTextScaleContext);
 
   return (
     <View style={styles.field}>
@@ -50,7 +52,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={styles.input}
+          style={[styles.input, { fontSize }]}
           {...inputProps}
         />
         {secret && (
@@ -87,7 +89,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    fontSize: typography.body.fontSize,
     color: colors.text,
   },
 });

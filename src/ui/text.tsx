@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { colors, typography } from './theme';
+import { BaseTextScaleContext } from './text-scale';
+import { colors, MAX_COMPACT_FONT_SCALE, typography } from './theme';
 
 /** The `maxFontSizeMultiplier` of all text below the provider. */
 export const MaxFontScaleContext = createContext<number | undefined>(undefined);
@@ -19,10 +20,16 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const font = typography[variant];
+  const scale = use(BaseTextScaleContext);
+  const size = { fontSize: font.fontSize * scale, lineHeight: font.lineHeight * scale };
+  const inheritedMaxScale = use(MaxFontScaleContext);
+  // Headings are large already. At full scale they would leave no room for what they introduce.
+  const maxScale = 'fontFamily' in font ? MAX_COMPACT_FONT_SCALE : inheritedMaxScale;
   return (
     <NativeText
-      maxFontSizeMultiplier={use(MaxFontScaleContext)}
-      style={[styles.text, typography[variant], bold && styles.bold, { color }, style]}
+      maxFontSizeMultiplier={maxScale}
+      style={[styles.text, font, size, bold && styles.bold, { color }, style]}
       {...props}
     />
   );

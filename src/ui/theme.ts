@@ -10,7 +10,7 @@ export const colors = {
   textMuted: '#BBAD97',
   placeholder: '#988872',
   accent: '#B9AEF2',
-  scrim: 'rgba(23, 18, 14, 0.9)',
+  scrim: 'rgba(23, 18, 14, 0.95)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   black: '#000000',
   white: '#FFFFFF',
@@ -27,15 +27,16 @@ export type Tone = keyof typeof tones;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
-export const sizes = { touchTarget: 48, icon: 20, iconSmall: 16, radius: 2, maxPageWidth: 1040 };
+export const sizes = { touchTarget: 48, icon: 20, iconSmall: 16, radius: 2, maxPageWidth: 1200 };
 
 export const HEADING_FONT_FAMILY = 'NotoSerifDevanagari_600SemiBold';
 
-/** Line heights leave room for the marks above and below Devanagari letters. */
+/** Line heights and padding leave room for the marks above and below Devanagari letters. */
 export const typography = {
-  display: { fontFamily: HEADING_FONT_FAMILY, fontSize: 28, lineHeight: 42 },
-  title: { fontFamily: HEADING_FONT_FAMILY, fontSize: 22, lineHeight: 34 },
-  heading: { fontFamily: HEADING_FONT_FAMILY, fontSize: 17, lineHeight: 28 },
+  display: { fontFamily: HEADING_FONT_FAMILY, fontSize: 28, lineHeight: 38, paddingTop: 4 },
+  title: { fontFamily: HEADING_FONT_FAMILY, fontSize: 22, lineHeight: 30, paddingTop: 4 },
+  heading: { fontFamily: HEADING_FONT_FAMILY, fontSize: 17, lineHeight: 24, paddingTop: 4 },
+  alertLarge: { fontSize: 30, lineHeight: 40, fontWeight: '700' },
   alert: { fontSize: 20, lineHeight: 28, fontWeight: '700' },
   label: { fontSize: 15, lineHeight: 22, fontWeight: '700' },
   body: { fontSize: 15, lineHeight: 22 },
@@ -45,5 +46,5 @@ export const typography = {
 
 export const DISABLED_OPACITY = 0.4;
 
-/** Limits text that shares the screen with the camera picture. */
+/** The largest font scale of headings, and of text that shares its space with the picture. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;

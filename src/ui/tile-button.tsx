@@ -56,11 +56,14 @@ export function TileButton({
 const styles = StyleSheet.create({
   tile: {
     minWidth: 72,
-    minHeight: sizes.touchTarget + spacing.xs,
+    minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.outline,
     borderRadius: sizes.radius,
     backgroundColor: colors.scrim,
   },

@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useTextScale } from './text-scale';
 import { spacing } from './theme';
 
 interface WrappingRowProps extends PropsWithChildren {
@@ -10,11 +11,11 @@ interface WrappingRowProps extends PropsWithChildren {
 
 /** Children of equal width, which wrap when they would be narrower than `minItemWidth`. */
 export function WrappingRow({ minItemWidth, children }: WrappingRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => (
-        <View style={[styles.item, { flexBasis: minItemWidth * fontScale }]}>{child}</View>
+        <View style={[styles.item, { flexBasis: minItemWidth * textScale }]}>{child}</View>
       ))}
     </View>
   );

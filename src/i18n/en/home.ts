@@ -1,6 +1,6 @@
 export const home = {
   title: 'Home',
-  booth: 'AC {{acNumber}} · PS {{psNumber}}{{psSuffix}}',
+  booth: 'AC\u00A0{{acNumber}} · PS\u00A0{{psNumber}}{{psSuffix}}',
   savedProfile: 'Saved profile',
   server: 'Server',
   video: 'Video',

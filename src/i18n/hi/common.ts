@@ -35,7 +35,7 @@ export const common: typeof en.common = {
 export const units: typeof en.units = {
   seconds: '{{seconds}} सेकंड',
   minutes: '{{minutes}} मिनट',
-  hours: '{{hours}} घं.',
+  hours: '{{hours}} घंटे',
   megabytes: '{{value}} MB',
   gigabytes: '{{value}} GB',
   megabitsPerSecond: '{{value}} Mbps',

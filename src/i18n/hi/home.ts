@@ -2,7 +2,7 @@ import type { en } from '../en';
 
 export const home: typeof en.home = {
   title: 'होम',
-  booth: 'AC {{acNumber}} · PS {{psNumber}}{{psSuffix}}',
+  booth: 'AC\u00A0{{acNumber}} · PS\u00A0{{psNumber}}{{psSuffix}}',
   savedProfile: 'सेव की गई प्रोफ़ाइल',
   server: 'सर्वर',
   video: 'वीडियो',

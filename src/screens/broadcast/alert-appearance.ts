@@ -25,7 +25,7 @@ export function getUnaffectedOutput(
   { state, recording, alerts }: SessionStatus,
 ): 'recording' | 'stream' | 'video' | 'audio' | null {
   const live = state === 'live';
-  if (ALERT_APPEARANCE[alert].tone === 'neutral' || alerts.includes('nothingCaptured')) return null;
+  if (ALERT_APPEARANCE[alert].tone === 'neutral') return null;
   if (!live && !recording) return null;
   switch (alert) {
     case 'videoLost':

@@ -87,7 +87,9 @@ interface AlertBannerProps extends Pick<BannerProps, 'actions'> {
 function AlertBanner({ alert, values, actions }: AlertBannerProps): ReactNode {
   const { t } = useTranslation();
   const mostSevere = useSessionStatus((status) => status.alerts[0] === alert);
-  const unaffectedOutput = useSessionStatus((status) => getUnaffectedOutput(alert, status));
+  const unaffectedOutput = useSessionStatus((status) =>
+    mostSevere ? getUnaffectedOutput(alert, status) : null,
+  );
   const { tone, icon } = ALERT_APPEARANCE[alert];
   const advice = t(`alerts.${alert}.advice`, { replace: values });
   return (

@@ -25,7 +25,12 @@ export function Badge({
     <View accessible style={[styles.badge, { backgroundColor: fill }]}>
       {BadgeIcon && <BadgeIcon size={sizes.icon} strokeWidth={2.5} color={onFill} />}
       <View>
-        <Text aria-live="polite" variant={large ? 'alert' : 'caption'} bold color={onFill}>
+        <Text
+          accessibilityLiveRegion="polite"
+          variant={large ? 'alert' : 'caption'}
+          bold
+          color={onFill}
+        >
           {label}
         </Text>
         {detail !== undefined && (

@@ -109,7 +109,7 @@ function QualityChip({ quality }: { quality: UploadQuality }): ReactNode {
 const styles = StyleSheet.create({
   readouts: {
     flexGrow: 1,
-    maxWidth: 600,
+    maxWidth: 760,
     flexDirection: 'row',
     justifyContent: 'space-around',
     gap: spacing.sm,

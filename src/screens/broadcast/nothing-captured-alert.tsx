@@ -15,7 +15,7 @@ export function NothingCapturedAlert(): ReactNode {
     <View role="alert" aria-live="assertive" style={styles.alert}>
       <OctagonAlert size={64} color={onFill} />
       <View style={styles.text}>
-        <Text variant="alert" color={onFill} style={styles.title}>
+        <Text variant="alertLarge" color={onFill}>
           {t('alerts.nothingCaptured.title')}
         </Text>
         <Text color={onFill}>{t('alerts.nothingCaptured.advice')}</Text>
@@ -29,13 +29,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.lg,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderWidth: 3,
     borderColor: onFill,
     borderRadius: sizes.radius,
     backgroundColor: fill,
   },
-  text: { flex: 1 },
-  title: { fontSize: 30, lineHeight: 40 },
+  text: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/text';
-import { colors, spacing } from '../../ui/theme';
+import { colors, spacing, typography } from '../../ui/theme';
 
 interface ReadoutProps extends PropsWithChildren {
   label: string;
@@ -37,5 +37,10 @@ export function Readout({
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: {
+    minHeight: typography.caption.lineHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 });

@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import type { Application } from '../../application';
 import type { CameraViews } from '../../camera-views';
+import { BaseTextScaleProvider } from '../../ui/text-scale';
 import { colors, HEADING_FONT_FAMILY } from '../../ui/theme';
 import { ApplicationContext, CameraViewsContext } from '../application-context';
 
@@ -32,7 +33,9 @@ export function Providers({
       <CameraViewsContext value={cameraViews}>
         <I18nextProvider i18n={application.i18n}>
           <GestureHandlerRootView style={styles.root}>
-            <KeyboardProvider preload={false}>{fontSettled && children}</KeyboardProvider>
+            <KeyboardProvider preload={false}>
+              <BaseTextScaleProvider>{fontSettled && children}</BaseTextScaleProvider>
+            </KeyboardProvider>
           </GestureHandlerRootView>
         </I18nextProvider>
       </CameraViewsContext>

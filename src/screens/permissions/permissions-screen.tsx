@@ -51,7 +51,7 @@ export function PermissionsScreen({ onContinue }: { onContinue(): void }): React
             <Text variant="caption" color={colors.textMuted}>
               {t('permissions.introduction')} {t('permissions.privacy')}
             </Text>
-            {!permitted && <Banner size="small" tone="danger" title={t('permissions.required')} />}
+            {!permitted && <Banner size="small" tone="neutral" title={t('permissions.required')} />}
             {permitted && !allGranted && (
               <Banner size="small" tone="warning" title={t('permissions.skippable')} />
             )}

@@ -4,9 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CameraSettings } from '../../../modules/webcast';
 import type { ElectionInfo, Resolution } from '../../setup/types';
-import { colors, spacing } from '../../ui/theme';
+import { colors } from '../../ui/theme';
 import { useCameraViews } from '../application-context';
-import { CameraButtons } from '../camera-buttons';
 import { fitPicture } from '../picture-layout';
 import { OverlayPreview } from './overlay-preview';
 
@@ -43,15 +42,11 @@ export function CameraPreview({
         {cameraActive && <PreflightCamera camera={settings.camera} torchOn={settings.torchOn} />}
         <OverlayPreview election={election} resolution={resolution} scale={picture.scale} />
       </View>
-      <View style={styles.buttons}>
-        <CameraButtons />
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { backgroundColor: colors.black },
+  container: { alignItems: 'center', backgroundColor: colors.black },
   picture: { overflow: 'hidden' },
-  buttons: { position: 'absolute', top: spacing.xs, right: spacing.xs, gap: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { Radio } from '../../ui/icons';
 import { Page } from '../../ui/page';
 import { runWithErrorToast } from '../../ui/toast';
 import { useApplication, useSessionRunning, useSetupState } from '../application-context';
+import { CameraButtons } from '../camera-buttons';
 import { CameraPreview } from './camera-preview';
 import { Checklist } from './checklist';
 import { PictureSettings } from './picture-settings';
@@ -38,13 +39,16 @@ export function PreflightScreen(): ReactNode {
       title={t('preflight.title')}
       onBack={router.back}
       actions={
-        <Button
-          variant="danger"
-          icon={Radio}
-          label={t(starting ? 'preflight.starting' : 'preflight.start')}
-          busy={starting}
-          onPress={() => setStarting(true)}
-        />
+        <>
+          <CameraButtons />
+          <Button
+            variant="danger"
+            icon={Radio}
+            label={t(starting ? 'preflight.starting' : 'preflight.start')}
+            busy={starting}
+            onPress={() => setStarting(true)}
+          />
+        </>
       }
     >
       <Columns

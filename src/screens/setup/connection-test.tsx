@@ -53,15 +53,16 @@ export function ConnectionTest(): ReactNode {
 
   return (
     <>
+      {/* Above the button, which may be at the bottom edge of the screen when it is pressed. */}
+      {result && shallow(result.credentials, credentials) && (
+        <ResultBanner failure={result.failure} />
+      )}
       <Button
         icon={PlugZap}
         label={t(testing ? 'setup.testing' : 'setup.testConnection')}
         busy={testing}
         onPress={testConnection}
       />
-      {result && shallow(result.credentials, credentials) && (
-        <ResultBanner failure={result.failure} />
-      )}
     </>
   );
 }

@@ -18,7 +18,8 @@ export class ClockDriver {
   private alarms: Alarm[] = [];
   private monotonicMs = 0;
   private lastStepRealMs = performance.now();
-  private fastLimitMs = MAX_LEAD_MS;
+  /** Past this time the clock runs no faster than real time. */
+  private fastLimitMs = 0;
   private timer = setTimeout(() => this.stepClock());
 
   constructor(
@@ -26,6 +27,10 @@ export class ClockDriver {
     private readonly camera: FileCamera,
     public speed: number,
   ) {
+    // Opening the first file takes real time, which a fast clock would report as a failure.
+    host.addListener('stateChanged', ({ monotonicMs, recording }) => {
+      if (recording) this.fastLimitMs = monotonicMs + MAX_LEAD_MS;
+    });
     host.addListener('metrics', ({ monotonicMs, recorderBacklogBytes }) => {
       if (recorderBacklogBytes < MAX_RECORDER_BACKLOG_BYTES) {
         this.fastLimitMs = monotonicMs + MAX_LEAD_MS;
@@ -45,7 +50,6 @@ export class ClockDriver {
   private stepClock(): void {
     const elapsedMs = performance.now() - this.lastStepRealMs;
     this.lastStepRealMs += elapsedMs;
-    if (!this.camera.isCapturing) this.fastLimitMs = this.monotonicMs + MAX_LEAD_MS;
 
     const speed = this.camera.isCapturing ? this.speed : 1;
     const fastMs = Math.min(this.monotonicMs + elapsedMs * speed, this.fastLimitMs);

@@ -1,8 +1,7 @@
 /** `npm run booth`: one session with no screen. */
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { buildEndpoint } from '../../src/link/endpoint';
-import { createLinkPlan } from '../../src/link/link-plan';
+import { getServerAddress } from '../../src/link/server-url';
 import { buildEngine } from '../host/build-engine';
 import { type Booth, startBooth } from './booth';
 import { openClip } from './clip';
@@ -51,6 +50,7 @@ async function runSession(booth: Booth, flags: Flags): Promise<void> {
     process.on('SIGINT', resolve).on('SIGTERM', resolve),
   );
   printSessionEvents(booth);
+  if (flags.clock !== undefined) booth.host.setWallTime(flags.clock);
   await session.startSession();
   await Promise.race([booth.waitForCapture(flags.seconds ?? Infinity), interrupted]);
   const wasLive = session.store.getState().state === 'live';
@@ -63,9 +63,8 @@ async function runSession(booth: Booth, flags: Flags): Promise<void> {
 
 /** After Stop, SRT resends lost packets for as long as the server can use them, then shuts down. */
 async function waitForRetransmissions({ application }: Booth): Promise<void> {
-  const profile = application.setup.store.getState().profile!;
-  const endpoint = buildEndpoint(profile, createLinkPlan(profile));
-  if (endpoint.protocol === 'srt') await sleep(endpoint.latencyMs + SRT_SHUTDOWN_MS);
+  const address = getServerAddress(application.setup.store.getState().profile!.serverUrl);
+  if (address.protocol === 'srt') await sleep(address.latencyMs + SRT_SHUTDOWN_MS);
 }
 
 function exitWithError(error: Error): never {

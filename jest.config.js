@@ -1,6 +1,6 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 
-const ES_MODULE_PACKAGES = 'arktype|lucide-react-native|nanoid|sonner-native';
+const ES_MODULE_PACKAGES = 'arktype|immer|lucide-react-native|nanoid|sonner-native';
 
 const createNodeProject = (name, options) => ({
   displayName: name,

@@ -22,8 +22,9 @@ export function useSessionStatus<Value>(selector: (status: SessionStatus) => Val
   return useStore(useApplication().session.store, selector);
 }
 
+/** True from Start until the session has ended, which includes the `stopping` state. */
 export function useSessionRunning(): boolean {
-  return useSessionStatus(isRunning);
+  return useSessionStatus((status) => isRunning(status) || status.state === 'stopping');
 }
 
 export function useSetupState<Value>(selector: (state: SetupState) => Value): Value {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findInterval } from '../../../src/hand-over/timeline/intervals';
 import { flushPromises, startLiveSession } from '../../support/fake-application';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { RtmpEndpoint } from '../../../modules/webcast';
 import { buildTypedEndpoint, LOGIN } from './link-fixtures';

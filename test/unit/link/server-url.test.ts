@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { describeServer, parseServerUrl } from '../../../src/link/server-url';
 import { normalizeServerUrl } from '../../../src/setup/normalization';

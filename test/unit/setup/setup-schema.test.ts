@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { setupSchema } from '../../../src/setup/setup-schema';
 import { countNameCharacters } from '../../../src/setup/validation';

@@ -21,7 +21,7 @@ val localhostTlsContext: SSLContext by lazy {
 private fun createKeyStore(): KeyStore {
     val directory = createTempDirectory().toFile()
     val keytool = File(System.getProperty("java.home"), "bin/keytool").path
-    val options = "-genkeypair -keyalg EC -dname CN=localhost -ext san=dns:localhost -keystore keys -storepass $PASSWORD"
+    val options = "-genkeypair -keyalg EC -dname CN=ingest -ext san=dns:localhost -keystore keys -storepass $PASSWORD"
     try {
         val process = ProcessBuilder(keytool, *splitArguments(options)).directory(directory).start()
         check(process.waitFor() == 0) { "keytool failed: ${process.inputReader().readText()}" }

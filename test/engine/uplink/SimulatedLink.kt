@@ -17,23 +17,20 @@ internal class SimulatedLink(var capacityKbps: Int, var roundTripMs: Int = 50, p
     private val roundTrips = RoundTripFilter().apply { addSample(roundTripMs * NS_PER_MS, nowNs = 0) }
     private val confirmations = ArrayDeque<Confirmation>()
     private var confirmed = Confirmation(0, 0, 0)
+    private var batchJitterMs = 0
     private var sentBytes = 0L
     private var busyUntilNs = 0L
 
     fun sendFrames(frames: List<Frame>, nowNs: Long) {
         busyUntilNs = maxOf(busyUntilNs, nowNs)
+        batchJitterMs = random.nextInt(jitterMs + 1)
         if (nowNs % (1000 * NS_PER_MS) == 0L) requestConfirmation(nowNs)
-        var unconfirmedBytes = 0
         for (frame in frames) {
             for (offset in frame.data.indices step CHUNK_SIZE) {
                 val size = minOf(CHUNK_SIZE, frame.data.size - offset)
                 sentBytes += size
-                unconfirmedBytes += size
                 busyUntilNs += (size + CHUNK_HEADER_SIZE) * 8 * NS_PER_MS / capacityKbps
-                if (unconfirmedBytes >= CONFIRMATION_INTERVAL_BYTES) {
-                    requestConfirmation(nowNs)
-                    unconfirmedBytes = 0
-                }
+                if (size == CHUNK_SIZE) requestConfirmation(nowNs)
             }
             arrivals += Arrival(frame, busyUntilNs + roundTripMs * NS_PER_MS / 2)
         }
@@ -56,13 +53,12 @@ internal class SimulatedLink(var capacityKbps: Int, var roundTripMs: Int = 50, p
     }
 
     private fun requestConfirmation(nowNs: Long) {
-        val receivedNs = busyUntilNs + (roundTripMs + random.nextInt(jitterMs + 1)) * NS_PER_MS
+        val receivedNs = busyUntilNs + (roundTripMs + batchJitterMs) * NS_PER_MS
         confirmations += Confirmation(sentBytes, nowNs, maxOf(receivedNs, confirmations.lastOrNull()?.receivedNs ?: 0))
     }
 
     private companion object {
         const val CHUNK_SIZE = 4096
         const val CHUNK_HEADER_SIZE = 10
-        const val CONFIRMATION_INTERVAL_BYTES = 32 * 1024
     }
 }

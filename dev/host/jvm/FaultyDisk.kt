@@ -14,16 +14,16 @@ enum class DiskFault { STALLED, FULL, REMOVED }
 /** The real disk, with faults that can be switched on for a directory tree. */
 class FaultyDisk(private val disk: Disk = SystemDisk) : Disk {
     private val lock = ReentrantLock()
-    private val stateChanged = lock.newCondition()
+    private val faultsChanged = lock.newCondition()
     private val faultsByDirectory = HashMap<File, DiskFault>()
 
     fun setFault(directory: File, fault: DiskFault?): Unit = lock.withLock {
         if (fault == null) faultsByDirectory.remove(directory) else faultsByDirectory[directory] = fault
-        stateChanged.signalAll()
+        faultsChanged.signalAll()
     }
 
     override fun openFile(file: File): DiskFile {
-        requireMounted(file)
+        awaitAccess(file)
         return FaultyFile(file, disk.openFile(file))
     }
 
@@ -31,18 +31,18 @@ class FaultyDisk(private val disk: Disk = SystemDisk) : Disk {
         faultsByDirectory.entries.firstOrNull { file.startsWith(it.key) }?.value
     }
 
-    private fun requireMounted(file: File) {
+    /** As in the kernel, nothing interrupts a stalled operation. */
+    private fun awaitAccess(file: File): Unit = lock.withLock {
+        while (getFault(file) == DiskFault.STALLED) faultsChanged.await()
         if (getFault(file) == DiskFault.REMOVED) throw IOException("Input/output error")
     }
 
     private inner class FaultyFile(private val file: File, private val delegate: DiskFile) : DiskFile by delegate {
-        private var isClosed = false
-
         @Volatile
         private var syncedBytes = delegate.sizeBytes
 
         override fun write(position: Long, source: ByteBuffer) {
-            awaitAccess()
+            awaitAccess(file)
             if (getFault(file) == DiskFault.FULL && position + source.remaining() > sizeBytes) {
                 // A volume that fills up takes part of a write before it fails.
                 source.limit(source.position() + source.remaining() / 2)
@@ -54,28 +54,14 @@ class FaultyDisk(private val disk: Disk = SystemDisk) : Disk {
 
         override fun sync() {
             val writtenBytes = sizeBytes
-            awaitAccess()
+            awaitAccess(file)
             delegate.sync()
             syncedBytes = writtenBytes
         }
 
-        override fun close() {
-            lock.withLock {
-                if (isClosed) return
-                isClosed = true
-                stateChanged.signalAll()
-            }
-            delegate.use {
-                // A removed volume has received only part of the data that was not synced.
-                if (getFault(file) == DiskFault.REMOVED) truncate((syncedBytes + sizeBytes) / 2)
-            }
-        }
-
-        /** As with a real channel, closing the file fails an operation that is blocked. */
-        private fun awaitAccess(): Unit = lock.withLock {
-            while (getFault(file) == DiskFault.STALLED && !isClosed) stateChanged.await()
-            if (isClosed) throw IOException("$file is closed")
-            requireMounted(file)
+        override fun close(): Unit = delegate.use {
+            // A removed volume has received only part of the data that was not synced.
+            if (getFault(file) == DiskFault.REMOVED) truncate((syncedBytes + sizeBytes) / 2)
         }
     }
 }

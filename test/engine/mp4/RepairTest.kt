@@ -5,6 +5,7 @@ import org.junit.jupiter.api.TestFactory
 import org.junit.jupiter.api.io.TempDir
 import webcast.engine.record.RecorderFixture
 import webcast.support.TestClip
+import webcast.support.hashPictures
 import webcast.support.runFfmpeg
 import webcast.support.splitArguments
 import java.io.File
@@ -100,6 +101,15 @@ class RepairTest(@TempDir private val directory: File) {
             assertEquals(RepairResult(isPlayable = false, isModified = false, 0), repairFile(damagedFile, endMs = null))
             assertContentEquals(bytes, damagedFile.bytes)
         }
+    }
+
+    /** Later releases must repair what this one recorded, so the fixture is never regenerated. */
+    @Test
+    fun `an interrupted recording of release 1_0 is repaired`() {
+        val storedFile = MemoryFile(File("test/engine/mp4/interrupted-1.0.mp4").readBytes())
+
+        assertTrue(repairFile(storedFile, endMs = null).isModified)
+        assertEquals(15, hashPictures(storedFile.saveTo(directory)).size)
     }
 
     @Test

@@ -73,14 +73,23 @@ class WriteErrorTest(@TempDir root: File) {
     }
 
     @Test
-    fun `releasing a stalled directory closes its descriptor and continues in the fallback`() {
+    fun `releasing a directory closes its descriptor without waiting for a frame`() {
+        startWithEarlyFrames(fallbackDirectory = fixture.internalDirectory)
+
+        fixture.recorder.releaseDirectory(card)
+
+        waitUntil("no file on the card is open") { fixture.monitoredDisk.openFiles.none { it.startsWith(card) } }
+        fixture.stopRecording()
+    }
+
+    @Test
+    fun `releasing a directory continues in the fallback although a write never returns`() {
         startWithEarlyFrames(fallbackDirectory = fixture.internalDirectory)
         fixture.disk.setFault(card, DiskFault.STALLED)
         fixture.offerFrames(lateFrames)
 
         fixture.recorder.releaseDirectory(card)
 
-        waitUntil("no file on the card is open") { fixture.monitoredDisk.openFiles.none { it.startsWith(card) } }
         assertFilesHoldFrames(frames, stopAndRepair())
     }
 

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Root } from '../root';
 import { colors } from '../ui/theme';
 import { phoneCameraViews } from './phone-camera-views';
+import { RootErrorBoundary } from './root-error-boundary';
 import type { StartupResult } from './start-application';
 import { StartupError } from './startup-error';
 
@@ -25,5 +26,9 @@ export function PhoneRoot({ startup }: PhoneRootProps): ReactNode {
 function StartedRoot({ startup }: PhoneRootProps): ReactNode {
   const result = use(startup);
   if ('error' in result) return <StartupError error={result.error} />;
-  return <Root application={result.application} cameraViews={phoneCameraViews} />;
+  return (
+    <RootErrorBoundary application={result.application}>
+      <Root application={result.application} cameraViews={phoneCameraViews} />
+    </RootErrorBoundary>
+  );
 }

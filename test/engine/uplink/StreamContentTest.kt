@@ -85,15 +85,15 @@ internal class StreamContentTest : UplinkFixture() {
     }
 
     @Test
-    fun `a track that starts late gets its header before its first frame`() {
-        val frames = TestClip().createFrames(durationMs = 4000).filterNot {
-            it is AudioFrame &&
-                it.timestampUs < 3_000_000
-        }
+    fun `a track that starts late ends the attempt, and the next one declares both tracks`() {
+        val frames = TestClip().createFrames(durationMs = 300_000)
+        publishFrames(server.endpoint, TestClip().generateVideo().take(30).toList())
 
-        publishFrames(server.endpoint, frames)
+        startFeed(frames.filter { it.timestampUs >= 2_000_000 })
+        assertEquals("connectionLost", waitForError()["cause"])
+        connect(server.endpoint)
+        waitUntilLive()
 
-        val audioMessages = server.connections.single().describeStream().filter { it.startsWith("audio") }
-        assertEquals(listOf("audio header", "audio frame"), audioMessages.take(2))
+        assertEquals(listOf("metadata", "video header", "audio header"), server.connections[1].describeStream().take(3))
     }
 }

@@ -46,15 +46,15 @@ class StreamStartTest {
     }
 
     @Test
-    fun `a stream starts without audio after waiting a second for it`() {
-        cacheFrames(clip.createFrames(durationMs = 900).filterIsInstance<VideoFrame>())
+    fun `a stream starts without audio once the wait for it has timed out`() {
+        cacheFrames(clip.createFrames(durationMs = 1700).filterIsInstance<VideoFrame>())
 
-        assertNull(startStream(nowMs = 999))
-        assertNull(assertNotNull(startStream(nowMs = 1000)).audio)
+        assertNull(startStream(nowMs = 1799))
+        assertNull(assertNotNull(startStream(nowMs = 1800)).audio)
     }
 
     @Test
-    fun `a stream starts without video after waiting three seconds for it`() {
+    fun `a stream starts without video once the wait for it has timed out`() {
         val frames = clip.createFrames(durationMs = 2900).filterIsInstance<AudioFrame>()
         cacheFrames(frames)
 

@@ -14,7 +14,7 @@ export function listSecrets(credentials: Credentials, address: ServerAddress): s
   const secretParts = compoundSecrets
     .flatMap((secret) => secret.split(/[?&,:]/))
     .flatMap((field) => [field, field.slice(field.indexOf('=') + 1)])
-    .filter((part) => part.length >= MIN_SECRET_PART_LENGTH);
+    .filter((part) => part.length >= MIN_SECRET_PART_LENGTH && part !== 'publish');
 
   const secrets = [
     ...compoundSecrets,

@@ -1,8 +1,8 @@
 import { basename, dirname, join, resolve } from 'node:path';
 
 import {
-  DIRECTORY_NAME_PREFIX,
   type DirectoryName,
+  isHandOverDirectoryName,
   isPartManifestName,
   MANIFEST_FILE_NAME,
   parseDirectoryName,
@@ -33,8 +33,7 @@ export function findHandOverDirectories({ fileSizes }: DirectoryListing): string
   const directories = [...fileSizes.keys()]
     .filter(
       (path) =>
-        basename(path) === MANIFEST_FILE_NAME ||
-        basename(dirname(path)).startsWith(DIRECTORY_NAME_PREFIX),
+        basename(path) === MANIFEST_FILE_NAME || isHandOverDirectoryName(basename(dirname(path))),
     )
     .map((path) => dirname(path));
   return [...new Set(directories)].sort();

@@ -16,6 +16,10 @@ export function formatDirectoryName({ stem, version, partNumber }: DirectoryName
   return stem + (version > 1 ? `_v${version}` : '') + (partNumber > 1 ? `_part${partNumber}` : '');
 }
 
+export function isHandOverDirectoryName(name: string): boolean {
+  return name.startsWith(DIRECTORY_NAME_PREFIX) && /_\d{8}-\d{6}/.test(name);
+}
+
 /** A name without the suffixes, such as that of a renamed directory, is part 1 of version 1. */
 export function parseDirectoryName(name: string): DirectoryName {
   const [, stem = name, version = 1, partNumber = 1] =

@@ -1,9 +1,11 @@
 import path from 'node:path';
 
 import { InvalidArgumentError, program } from 'commander';
+import { lock } from 'proper-lockfile';
 
 import { buildEngine } from './host/build-engine';
 import { type IngestDetails, startIngest } from './ingest/ingest';
+import { ServerGroup } from './server-group';
 import { startBundler } from './server/bundler';
 import { startDevServer } from './server/dev-server';
 
@@ -14,7 +16,7 @@ interface Options {
 }
 
 const MAX_PORT = 65_535;
-const servers: { close(): Promise<void> }[] = [];
+const servers = new ServerGroup();
 
 function parsePort(text: string): number {
   if (!/^\d+$/.test(text) || Number(text) > MAX_PORT) {
@@ -46,19 +48,25 @@ function printAddresses(pageUrl: string, ingest: IngestDetails): void {
 `);
 }
 
+/** A second copy would overwrite the database and "recover" the fragment that is being written. */
+async function lockDataDirectory(directory: string): Promise<void> {
+  await lock(directory, { lockfilePath: path.join(directory, 'dev.lock') }).catch((error) => {
+    if (error.code !== 'ELOCKED') throw error;
+    throw new Error(
+      `${directory} is in use by another copy. Choose another: npm run dev -- --data DIR`,
+    );
+  });
+}
+
 async function startServers(options: Options): Promise<void> {
   await buildEngine();
-  const ingest = await startIngest({ port: options.ingestPort });
-  servers.push(ingest);
-  const bundler = await startBundler();
-  servers.push(bundler);
-  const devServer = await startDevServer({
-    port: options.port,
-    dataDirectory: path.resolve(options.data),
-    bundlerUrl: bundler.url,
-    ingest,
-  });
-  servers.push(devServer);
+  const dataDirectory = path.resolve(options.data);
+  const ingest = await servers.addServer(startIngest({ port: options.ingestPort }));
+  const bundler = await servers.addServer(startBundler());
+  const devServer = await servers.addServer(
+    startDevServer({ port: options.port, dataDirectory, bundlerUrl: bundler.url, ingest }),
+  );
+  await lockDataDirectory(dataDirectory);
 
   console.log('Bundling the app…');
   await bundler.waitForBundle();
@@ -68,7 +76,7 @@ async function startServers(options: Options): Promise<void> {
 
 async function exitProcess(exitCode: number): Promise<void> {
   process.exitCode = exitCode;
-  await Promise.allSettled(servers.map((server) => server.close()));
+  await servers.closeServers();
   process.exit();
 }
 

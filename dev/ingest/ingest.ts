@@ -1,6 +1,7 @@
 import { LOOPBACK_ADDRESS } from '../network/link-model';
 import { startTcpProxy } from '../network/tcp-proxy';
 import { startUdpProxy } from '../network/udp-proxy';
+import { ServerGroup } from '../server-group';
 import {
   type AccessPolicy,
   type Credentials,
@@ -54,11 +55,17 @@ export async function startIngest(options: IngestOptions = {}): Promise<Ingest> 
   let connectionCount = 0;
   let lastUpdate = Promise.resolve();
 
-  const rtmp = await startRtmpServer();
-  const rtmpLink = await startIngestLink(startTcpProxy, { serverPort: rtmp.port, listenPort });
-  const srt = await startSrtListener(rtmp.publishUrl, (offer) => isAuthorized(offer, conditions));
+  const servers = new ServerGroup();
+  const rtmp = await servers.addServer(startRtmpServer());
+  const rtmpLink = await servers.addServer(
+    startIngestLink(startTcpProxy, { serverPort: rtmp.port, listenPort }),
+  );
+  const srt = await servers.addServer(
+    startSrtListener(rtmp.publishUrl, (credentials) => isAuthorized(credentials, conditions)),
+  );
   const srtLink =
-    srt && (await startIngestLink(startUdpProxy, { serverPort: srt.port, listenPort }));
+    srt &&
+    (await servers.addServer(startIngestLink(startUdpProxy, { serverPort: srt.port, listenPort })));
 
   rtmp.events.on('connected', () => connectionCount++);
   const savedStreams = outputDirectory ? saveStreams(rtmp.playbackUrl, outputDirectory) : [];
@@ -85,9 +92,7 @@ export async function startIngest(options: IngestOptions = {}): Promise<Ingest> 
     waitForSavedStreams: () => Promise.all(savedStreams),
     async close() {
       await Promise.allSettled([lastUpdate]);
-      await Promise.all([rtmpLink.close(), srtLink?.close(), srt?.close()]);
-      await Promise.allSettled(savedStreams);
-      await rtmp.close();
+      await servers.closeServers();
     },
   };
 }

@@ -6,11 +6,11 @@ declare module 'node-media-server' {
     logType: number;
     rtmp: { port: ListenOptions; gop_cache: boolean };
     http: { port: ListenOptions; api: boolean; allow_origin: string };
+    auth: { publish: boolean; secret: string };
   }
 
   interface Session {
-    publishStreamId: number;
-    sendStatusMessage(streamId: number, level: string, code: string, description: string): void;
+    isLocal: boolean;
     reject(): void;
   }
 

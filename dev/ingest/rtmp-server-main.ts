@@ -2,6 +2,8 @@
  * Runs node-media-server. It needs a process of its own, because it keeps its sessions in module
  * state and installs handlers for SIGINT and uncaught exceptions.
  */
+import { randomUUID } from 'node:crypto';
+
 import NodeMediaServer from 'node-media-server';
 
 import { LOOPBACK_ADDRESS } from '../network/link-model';
@@ -19,21 +21,11 @@ const server = new NodeMediaServer({
   logType: LOG_ERRORS_ONLY,
   rtmp: { port: { host: LOOPBACK_ADDRESS, port: config.rtmpPort }, gop_cache: true },
   http: { port: { host: LOOPBACK_ADDRESS, port: config.httpPort }, api: false, allow_origin: '' },
+  auth: { publish: true, secret: randomUUID() },
 });
 
 function sendEvent(event: RtmpServerEvent): void {
   process.send?.(event);
-}
-
-function refusePublisher(sessionId: string): void {
-  const session = server.getSession(sessionId);
-  session?.sendStatusMessage(
-    session.publishStreamId,
-    'error',
-    'NetStream.Publish.Unauthorized',
-    'Wrong stream key or login.',
-  );
-  session?.reject();
 }
 
 function disconnectPublisher(): void {
@@ -48,7 +40,9 @@ server.on('prePublish', (sessionId, streamPath, query) => {
     disconnectPublisher();
     publisherSessionId = sessionId;
   } else {
-    refusePublisher(sessionId);
+    // `reject()` gives no reason. Without its exemption for local clients, the session fails the
+    // library's signature check instead, which answers `NetStream.publish.Unauthorized`.
+    server.getSession(sessionId)!.isLocal = false;
   }
 });
 

@@ -1,7 +1,7 @@
 import { createWriteStream, mkdirSync } from 'node:fs';
 import { get } from 'node:http';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
+import { finished } from 'node:stream/promises';
 
 /**
  * Saves each stream that `playbackUrl` serves, until the server exits. The returned array grows by
@@ -13,8 +13,9 @@ export function saveStreams(playbackUrl: string, outputDirectory: string): Promi
   function requestNextStream(): void {
     const request = get(playbackUrl, { agent: false }, (response) => {
       const outputPath = path.join(outputDirectory, `stream-${savedStreams.length + 1}.flv`);
-      savedStreams.push(pipeline(response, createWriteStream(outputPath)).then(() => outputPath));
-      response.on('end', requestNextStream);
+      const file = response.pipe(createWriteStream(outputPath));
+      savedStreams.push(finished(file).then(() => outputPath));
+      response.on('end', requestNextStream).on('error', () => file.end());
     });
     // The request that is pending when the server exits fails with a connection reset.
     request.on('error', () => undefined);

@@ -2,7 +2,7 @@ import type { Painter } from './painter';
 import { drawHead, type Person } from './people';
 
 const WOOD_COLOR = '#7a5236';
-const BUNTING_COLORS = ['#e8883a', '#fbf7ee', '#4c9a63'];
+const BUNTING_COLORS = ['#e6b655', '#d98a94', '#7fa8d0'];
 
 const OFFICIALS: Person[] = [
   { skin: '#b9794e', hair: '#241a17', top: '#f7f4ec' },

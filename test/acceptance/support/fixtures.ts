@@ -41,10 +41,13 @@ export const test = baseTest.extend<Fixtures>({
 
   async devPage({ page, devServer }, provideFixture) {
     const uncaughtErrors: Error[] = [];
+    const requestedOrigins = new Set<string>();
+    page.on('request', (request) => requestedOrigins.add(new URL(request.url()).origin));
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await page.goto(devServer.url);
     await provideFixture(new DevPage(page));
     expect(uncaughtErrors).toEqual([]);
+    expect([...requestedOrigins]).toEqual([devServer.url]);
   },
 
   async app({ devPage, ingest }, provideFixture) {

@@ -27,10 +27,11 @@ export async function readProfileSecrets(
   profileId: string,
 ): Promise<ProfileSecrets | null> {
   try {
-    return secretsByProfileIdSchema.assert(await store.getSecret(SECRET_KEY))[profileId] ?? null;
+    const json = (await store.getSecret(SECRET_KEY)) ?? '{}';
+    return secretsByProfileIdSchema.assert(json)[profileId] ?? null;
   } catch {
     // The error is not logged, because a validation error quotes the value.
-    console.warn(`Secure storage has no readable secrets for profile ${profileId}`);
+    console.warn(`Reading the secrets of profile ${profileId} from secure storage failed`);
     return null;
   }
 }

@@ -94,9 +94,9 @@ test('of two overlapping saves, the later one is stored', async () => {
   });
 });
 
-test('lost secrets cost only the profile', async () => {
+test('unreadable secrets cost only the profile', async () => {
   const app = await setUpApplication();
-  app.services.secretValues.clear();
+  jest.spyOn(app.services.secrets, 'getSecret').mockRejectedValue(new Error('Keystore failed'));
   const { setup } = await relaunchAfterKill(app);
   expect(setup.store.getState()).toEqual({ ...app.setup.store.getState(), profile: null });
 });

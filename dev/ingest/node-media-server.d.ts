@@ -19,7 +19,11 @@ declare module 'node-media-server' {
     run(): void;
     getSession(sessionId: string): Session | undefined;
     on(
-      name: 'preConnect' | 'prePublish' | 'prePlay',
+      name: 'preConnect',
+      listener: (sessionId: string, command: { tcUrl?: string }) => void,
+    ): void;
+    on(
+      name: 'prePublish' | 'prePlay',
       listener: (sessionId: string, streamPath: string, query: Record<string, string>) => void,
     ): void;
   }

@@ -32,7 +32,10 @@ function disconnectPublisher(): void {
   server.getSession(publisherSessionId)?.reject();
 }
 
-server.on('preConnect', () => sendEvent('connected'));
+server.on('preConnect', (_sessionId, { tcUrl }) => {
+  // HTTP players raise this event too, without a `tcUrl`.
+  if (tcUrl !== undefined) sendEvent('connected');
+});
 
 server.on('prePublish', (sessionId, streamPath, query) => {
   const streamKey = streamPath.replace(`/${INGEST_APP}/`, '');

@@ -13,16 +13,16 @@ interface Onset {
 }
 
 /**
- * For each time the test scene's lamp lights, how far the nearest beep starts from the interval
- * between the last dark picture and the first lit one. Infinity if there is no beep.
+ * The smallest distance from the start of one of the test scene's beeps to the interval in which its
+ * lamp lit. Infinity if the footage lacks either. A signal at an end of the footage can be on one
+ * track only, so it is the closest pair that counts.
  */
-export async function measureAudioVideoOffsetsMs(mediaPath: string) {
+export async function measureAudioVideoOffsetMs(mediaPath: string) {
   const [flashes, beeps] = await Promise.all([findFlashes(mediaPath), findBeeps(mediaPath)]);
-  const getDistanceSec = (flash: Onset, beep: Onset) =>
-    Math.max(0, flash.afterSec - beep.bySec, beep.bySec - flash.bySec);
-  return flashes.map(
-    (flash) => 1000 * Math.min(...beeps.map((beep) => getDistanceSec(flash, beep))),
+  const distancesSec = flashes.flatMap((flash) =>
+    beeps.map((beep) => Math.max(0, flash.afterSec - beep.bySec, beep.bySec - flash.bySec)),
   );
+  return 1000 * Math.min(...distancesSec);
 }
 
 function findFlashes(mediaPath: string) {

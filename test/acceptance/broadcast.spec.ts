@@ -1,0 +1,84 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { VOTE_INTERVAL_MS } from '../../dev/phone/scene/ballot-signal';
+import { getDecodeErrors } from '../support/media';
+import { measureAudioVideoOffsetMs } from './support/audio-video-offset';
+import { expect, test } from './support/fixtures';
+import { expectFileToGrow, listFragmentPaths } from './support/recordings';
+import { expectVideoToPlay } from './support/video-element';
+
+test('The stream and the recording decode cleanly, with sound and picture in sync', async ({
+  app,
+  devServer,
+  ingest,
+}) => {
+  await app.startLiveSession();
+  // With 3 s before LIVE and the 2 s hold, the footage is longer than one vote interval.
+  await sleep(VOTE_INTERVAL_MS / 2);
+  await app.stopBroadcast();
+
+  const [streamPath] = await ingest.waitForSavedStreams();
+  for (const mediaPath of [listFragmentPaths(devServer)[0], streamPath]) {
+    expect(await getDecodeErrors(mediaPath)).toBe('');
+    expect(await measureAudioVideoOffsetMs(mediaPath)).toBeLessThan(45);
+  }
+});
+
+test('The picture at the server returns after the server was frozen', async ({ app, devPage }) => {
+  await app.startLiveSession();
+  await devPage.setSwitch('Server paused', true);
+  await expect(app.getText('RECONNECTING')).toBeVisible();
+
+  await devPage.setSwitch('Server paused', false);
+
+  await expect(app.getText('LIVE')).toBeVisible();
+  await expectVideoToPlay(devPage.getReceivedVideo());
+});
+
+test('A broadcast over SRT reaches the server', async ({ app, devPage, ingest }) => {
+  expect(ingest.details.srtUrl, 'FFmpeg must be built with SRT').not.toBeNull();
+  await app.completeSetup({ 'Server URL': ingest.details.srtUrl! });
+
+  await app.startBroadcast();
+
+  await expectVideoToPlay(devPage.getReceivedVideo());
+});
+
+test('Streaming and recording continue with the app in the background', async ({
+  app,
+  devPage,
+  devServer,
+}) => {
+  await devPage.setSwitch('Pinning declined', true);
+  await app.startLiveSession();
+
+  await devPage.pressButton('Home');
+
+  await expect(app.getText('The app is in the background.')).toBeVisible();
+  await expectFileToGrow(listFragmentPaths(devServer)[0]);
+  await expectVideoToPlay(devPage.getReceivedVideo());
+  await app.getButton('Open Election Webcast').click();
+  await expect(app.getText('LIVE')).toBeVisible();
+});
+
+test('Pinning, Do Not Disturb and screen-on last from Start to Stop', async ({ app, devPage }) => {
+  const labels = ['Screen pinning', 'Do Not Disturb', 'Screen kept on'];
+
+  await app.startLiveSession();
+  for (const label of labels) await expect(devPage.getIndicator(label)).toHaveText('On');
+
+  await app.stopBroadcast();
+  for (const label of labels) await expect(devPage.getIndicator(label)).toHaveText('Off');
+});
+
+test('Revoking the camera ends the session cleanly and returns to the gate', async ({
+  app,
+  devPage,
+}) => {
+  await app.startLiveSession();
+
+  await devPage.selectOption('Camera', 'Denied');
+
+  await expect(app.getHeading('Permissions')).toBeVisible();
+  await expect(devPage.getIndicator('Do Not Disturb')).toHaveText('Off');
+});

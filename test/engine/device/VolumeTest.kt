@@ -2,6 +2,7 @@ package webcast.engine.device
 
 import org.junit.jupiter.params.ParameterizedTest
 import org.junit.jupiter.params.provider.CsvSource
+import java.io.File
 import kotlin.test.Test
 import kotlin.test.assertEquals
 
@@ -32,5 +33,15 @@ class VolumeTest {
     )
     fun `converts a path to a document id`(path: String, expectedId: String?) {
         assertEquals(expectedId, getDocumentId(path))
+    }
+
+    @ParameterizedTest
+    @CsvSource(
+        "/storage/1A2B-3C4D/Documents/a.mp4, true",
+        "/storage/emulated/0/Documents/a.mp4, false",
+        "/data/user/0/app/files/a.mp4, false",
+    )
+    fun `only a file on a card is on a removable volume`(path: String, expected: Boolean) {
+        assertEquals(expected, isOnRemovableVolume(File(path)))
     }
 }

@@ -75,15 +75,7 @@ internal class ChallengeLoginTest : UplinkFixture() {
     fun `a server that challenges without end gets three connections`() {
         val server = startServer {
             readConnect()
-            rejectConnect(
-                if (index ==
-                    0
-                ) {
-                    "code=403 need auth; authmod=adobe"
-                } else {
-                    "?reason=needauth&salt=a&challenge=b"
-                },
-            )
+            rejectConnect(if (index == 0) "code=403 need auth" else "?reason=needauth&salt=a&challenge=b")
         }
 
         connect(server.endpoint + login)

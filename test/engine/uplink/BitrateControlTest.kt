@@ -27,15 +27,11 @@ class BitrateControlTest {
         val simulation = Simulation(
             SimulatedLink(capacityKbps = 1400, roundTripMs, jitterMs = 30),
         ).runFor(durationSec = 10)
-        simulation.encoder.bitrateRequestsKbps.retainAll(setOf(simulation.encoder.bitrateKbps))
+        val initialRequestCount = simulation.encoder.bitrateRequestsKbps.size
 
         simulation.runFor(durationSec = 300)
 
-        assertEquals(
-            1,
-            simulation.encoder.bitrateRequestsKbps.size,
-            "Changes: ${simulation.encoder.bitrateRequestsKbps}",
-        )
+        assertEquals(emptyList(), simulation.encoder.bitrateRequestsKbps.drop(initialRequestCount))
     }
 
     @Test
@@ -62,6 +58,13 @@ class BitrateControlTest {
         val simulation = Simulation(link, SimulatedEncoder(outputRatio = outputRatio), connectAtMs = 1900)
 
         assertFalse(simulation.runFor(durationSec = 120).takeCongestionFlag())
+    }
+
+    @Test
+    fun `a fast link with heavy jitter drops no video`() {
+        val simulation = Simulation(SimulatedLink(CLEAN_LINK_KBPS, roundTripMs = 100, jitterMs = 400))
+
+        assertEquals(emptyList(), simulation.runFor(durationSec = 300).getVideoResumptions())
     }
 
     @Test

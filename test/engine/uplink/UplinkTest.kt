@@ -87,10 +87,8 @@ internal class UplinkTest : UplinkFixture() {
         startFeed()
 
         connect(server.endpoint)
-        waitUntil("frames reach the server's socket") {
-            server.waitForConnection().socket.getInputStream().available() >
-                8000
-        }
+        val serverInput = server.waitForConnection().socket.getInputStream()
+        waitUntil("frames reach the server's socket") { serverInput.available() > 8000 }
 
         assertEquals(0, uplink.collectMetrics(intervalMs = 2000)["uploadKbps"])
     }

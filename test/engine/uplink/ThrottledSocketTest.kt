@@ -1,0 +1,48 @@
+package webcast.engine.uplink
+
+import org.junit.jupiter.api.io.TempDir
+import webcast.engine.rtmp.MessageType
+import webcast.engine.rtmp.MockConnection
+import webcast.engine.rtmp.getFrames
+import webcast.engine.rtmp.saveFlv
+import webcast.engine.rtmp.startServer
+import webcast.support.TestClip
+import webcast.support.getDecodeErrors
+import webcast.support.waitUntil
+import java.io.File
+import kotlin.test.Test
+import kotlin.test.assertEquals
+
+internal class ThrottledSocketTest : UplinkFixture() {
+    @Test
+    fun `what arrives around dropped video decodes`(@TempDir directory: File) {
+        val connection = publishAt40Percent()
+
+        waitUntil("video resumes after a gap") {
+            connection.getFrames(MessageType.VIDEO).zipWithNext().any { (a, b) -> b.timestampMs - a.timestampMs > 100 }
+        }
+
+        assertEquals("", getDecodeErrors(connection.saveFlv(directory)))
+    }
+
+    @Test
+    fun `a reduced bit rate returns to the target when the link fails`() {
+        val connection = publishAt40Percent()
+        waitUntil("the bit rate is reduced") { encoder.bitrateRequestsKbps.any { it < 2000 } }
+
+        connection.close()
+        waitForError()
+
+        assertEquals(2000, encoder.bitrateRequestsKbps.last())
+    }
+
+    private fun publishAt40Percent(): MockConnection {
+        val server = startServer {
+            readRateKbps = 800
+            receiveStream()
+        }
+        startFeed(TestClip(bitrateKbps = 2000).createFrames(durationMs = 30_000), speed = 1)
+        connect(server.endpoint)
+        return server.waitForConnection()
+    }
+}

@@ -10,11 +10,13 @@ import { FragmentCatalog } from './recordings/fragment-catalog';
 import { createRecordingsController } from './recordings/recordings-controller';
 import type { RecordingsController } from './recordings/types';
 import type { Services } from './services';
+import { LAUNCH_STEP_TIMEOUT_MS } from './session/constants';
 import { recoverFromExit } from './session/recovery';
 import { createSessionController } from './session/session-controller';
 import type { SessionController } from './session/types';
 import { createSetupController } from './setup/setup-controller';
 import type { SetupController } from './setup/types';
+import { waitAtMost } from './wait-at-most';
 
 /** All of the app below the screens. It is created once for each process and outlives React. */
 export interface Application {
@@ -35,7 +37,7 @@ export async function createApplication(services: Services): Promise<Application
   const [permissions, setup] = await Promise.all([
     createPermissionsController(services),
     createSetupController(services),
-    catalog.loadVolumes(),
+    waitAtMost(catalog.loadVolumes(), LAUNCH_STEP_TIMEOUT_MS),
   ]);
 
   const sessionDependencies = { services, i18n, permissions, setup, catalog };

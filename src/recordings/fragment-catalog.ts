@@ -21,6 +21,7 @@ export class FragmentCatalog {
   volumes: Volume[] = [];
   /** At a rotation the next fragment opens before the previous one closes. */
   private readonly openPaths = new Set<string>();
+  private readonly missingPaths = new Set<string>();
   /** Above 1 only while a stalled disk keeps an ended session's recorder from stopping. */
   private recorderCount = 0;
   private importDeferred = false;
@@ -36,8 +37,8 @@ export class FragmentCatalog {
       this.scheduleScan();
       this.incrementRevision();
     });
-    // The operator may have used another app to free the space that a repair needs.
-    services.device.addListener('foregrounded', () => this.scheduleMaintenance());
+    // The operator may have used another app to delete files, or to free space for a repair.
+    services.device.addListener('foregrounded', () => this.scheduleScan());
   }
 
   loadVolumes(): Promise<void> {
@@ -48,6 +49,11 @@ export class FragmentCatalog {
 
   isOnMountedVolume(path: string): boolean {
     return findRootDirectory(this.volumes, path) !== undefined;
+  }
+
+  /** True if the latest scan of its directory did not find the file. */
+  isMissing(path: string): boolean {
+    return this.missingPaths.has(path);
   }
 
   incrementRevision(): void {
@@ -78,7 +84,7 @@ export class FragmentCatalog {
   repairFragments(): Promise<void> {
     return this.queue.enqueueTask(async () => {
       for (const fragment of listUnhashedFragments(this.services.database)) {
-        if (fragment.status !== 'writing' || !this.isOnMountedVolume(fragment.path)) continue;
+        if (fragment.status !== 'writing' || !this.canOpenFile(fragment.path)) continue;
         await this.runStep(`Repairing ${fragment.path}`, () =>
           repairFragment(this.services, fragment),
         );
@@ -89,20 +95,21 @@ export class FragmentCatalog {
   /** In the background: imports unknown files, then repairs and hashes whatever needs it. */
   scheduleScan(): void {
     this.importDeferred = false;
-    for (const volume of this.volumes) {
-      for (const directory of listRootDirectories(volume)) {
-        this.scheduleStep(`Scanning ${directory}`, () => this.scanDirectory(volume, directory));
+    this.scheduleStep('Scanning the volumes', async () => {
+      for (const volume of this.volumes) {
+        for (const directory of listRootDirectories(volume)) {
+          await this.runStep(`Scanning ${directory}`, () => this.scanDirectory(volume, directory));
+        }
       }
-    }
+    });
     this.scheduleMaintenance();
   }
 
   /** A hash marks a fragment as final, so a failed step is tried again at the next maintenance. */
   scheduleMaintenance(): void {
     this.scheduleStep('Fragment maintenance', async () => {
-      if (this.volumes.length === 0) await this.loadVolumes();
       for (const { id, path } of listUnhashedFragments(this.services.database)) {
-        if (this.openPaths.has(path) || !this.isOnMountedVolume(path)) continue;
+        if (!this.canOpenFile(path)) continue;
         await this.runStep(`Completing ${path}`, () => completeFragment(this.services, id));
       }
     });
@@ -111,6 +118,10 @@ export class FragmentCatalog {
   async waitUntilIdle(): Promise<void> {
     await this.recorderStop;
     await this.queue.waitUntilIdle();
+  }
+
+  private canOpenFile(path: string): boolean {
+    return !this.openPaths.has(path) && this.isOnMountedVolume(path);
   }
 
   private closeFragment(closed: ClosedFragment): void {
@@ -131,21 +142,27 @@ export class FragmentCatalog {
   }
 
   private async scanDirectory({ target }: Volume, directory: string): Promise<void> {
+    // Read before the listing, so that a fragment opened in the meantime is not taken for missing.
+    const knownPaths = new Set(listFragmentPaths(this.services.database, directory));
     const { files } = await this.services.engine.executeCommand('listRecordings', { directory });
-    if (files.length === 0) return;
-    const knownPaths = new Set(listFragmentPaths(this.services.database));
-    for (const { path } of files) {
-      if (knownPaths.has(path) || !this.isOnMountedVolume(path)) continue;
+    for (const path of knownPaths) this.missingPaths.add(path);
+    for (const { path } of files) this.missingPaths.delete(path);
+
+    for (const file of files) {
+      if (knownPaths.has(file.path) || !this.isOnMountedVolume(file.path)) continue;
       if (this.recorderCount > 0) {
         this.importDeferred = true;
         return;
       }
-      await this.runStep(`Importing ${path}`, () => importFile(this.services, path, target));
+      await this.runStep(`Importing ${file.path}`, () => importFile(this.services, file, target));
     }
   }
 
   private scheduleStep(description: string, step: () => Promise<void>): void {
-    void this.queue.enqueueTask(() => this.runStep(description, step));
+    void this.queue.enqueueTask(async () => {
+      if (this.volumes.length === 0) await this.loadVolumes();
+      await this.runStep(description, step);
+    });
   }
 
   /** Logs a failure instead of rejecting, so that one bad file never blocks the others. */

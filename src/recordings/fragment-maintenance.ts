@@ -1,5 +1,5 @@
 /** Brings one file and its row up to date. Each function is repeatable after a kill. */
-import type { EngineResult, StorageTarget } from '../../modules/webcast';
+import type { EngineResult, FileEntry, StorageTarget } from '../../modules/webcast';
 import { appendFragmentEntry } from '../journal/fragment-entries';
 import type { Services } from '../services';
 import { attributeFile } from './attribution';
@@ -33,15 +33,17 @@ export async function completeFragment(services: Services, fragmentId: string): 
   if (currentFragment) saveFragment(database, { ...currentFragment, sha256 });
 }
 
-/** Adds a row for a file that has none. */
+/** Adds a row for a file that has none. If its repair rejects, `completeFragment` retries it. */
 export async function importFile(
   services: Services,
-  path: string,
+  { path, sizeBytes }: FileEntry,
   storageTarget: StorageTarget,
 ): Promise<void> {
   const { engine, database, device } = services;
-  const result = await engine.executeCommand('repairFragment', { path, continuedAtMs: null });
   if (getFragmentByPath(database, path)) return;
+  const result = await engine
+    .executeCommand('repairFragment', { path, continuedAtMs: null })
+    .catch(() => null);
 
   const startTime = parseStartTime(path) ?? new Date(device.readClock().wallTimeMs);
   const fragment = createFragment({
@@ -50,7 +52,9 @@ export async function importFile(
     startedAt: startTime.toISOString(),
     storageTarget,
   });
-  if (result.playable && !result.modified) {
+  if (!result) {
+    saveFragment(database, { ...fragment, sizeBytes });
+  } else if (result.playable && !result.modified) {
     saveFragment(database, { ...fragment, ...getFileFields(result), status: 'closed' });
   } else {
     saveRepairResult(services, fragment, result);

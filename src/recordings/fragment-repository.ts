@@ -100,8 +100,10 @@ export function listUnhashedFragments(database: Database): Fragment[] {
   return selectFragments(database, isNull(fragments.sha256));
 }
 
-export function listFragmentPaths(database: Database): string[] {
-  const rows = database.select({ path: fragments.path }).from(fragments).all();
+export function listFragmentPaths(database: Database, directory: string): string[] {
+  // `0` follows `/` in ASCII. Unlike LIKE, a range uses the index and has no wildcards.
+  const inDirectory = between(fragments.path, `${directory}/`, `${directory}0`);
+  const rows = database.select({ path: fragments.path }).from(fragments).where(inDirectory).all();
   return rows.map((row) => row.path);
 }
 

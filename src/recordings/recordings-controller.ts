@@ -11,6 +11,7 @@ import {
 } from './fragment-repository';
 import { findRootDirectory } from './paths';
 import type { Fragment, ListedFragment, RecordingsController } from './types';
+import { prepareInternalDirectory } from './writable-directory';
 
 export function createRecordingsController(
   services: Services,
@@ -29,7 +30,8 @@ export function createRecordingsController(
     const inRunningSession =
       sessionId !== null && fragment.sessionId === sessionId && state !== 'ended';
     const absent = !catalog.isOnMountedVolume(fragment.path);
-    return { ...fragment, absent, deletable: !absent && !inRunningSession };
+    const missing = !absent && catalog.isMissing(fragment.path);
+    return { ...fragment, absent, missing, deletable: !absent && !inRunningSession };
   }
 
   function getFragment(fragmentId: string): ListedFragment | null {
@@ -44,19 +46,18 @@ export function createRecordingsController(
     return fragment;
   }
 
+  function getReadableFragment(fragmentId: string): ListedFragment {
+    const fragment = getMountedFragment(fragmentId);
+    if (fragment.missing) throw new Error(`${fragment.path} does not exist`);
+    return fragment;
+  }
+
   /** The root directory of the newest fragment, unless there is none or it is absent. */
   function findLatestRootDirectory(): string | undefined {
     const date = listDateGroups(database)[0];
     const hour = date && listHourGroups(database, date.key).at(-1);
     const fragment = hour && listHourFragments(database, hour.key).at(-1);
     return fragment && findRootDirectory(catalog.volumes, fragment.path);
-  }
-
-  async function prepareInternalDirectory(): Promise<string> {
-    const volume = catalog.volumes.find(({ target }) => target === 'internal');
-    if (!volume) throw new Error('Internal storage is not mounted');
-    await engine.executeCommand('prepareDirectory', { directory: volume.publicDirectory });
-    return volume.publicDirectory;
   }
 
   return {
@@ -68,11 +69,11 @@ export function createRecordingsController(
     waitUntilIdle: () => catalog.waitUntilIdle(),
 
     async playFragment(fragmentId) {
-      return device.playVideo(getMountedFragment(fragmentId).path);
+      return device.playVideo(getReadableFragment(fragmentId).path);
     },
 
     async shareFragment(fragmentId) {
-      const fragment = getMountedFragment(fragmentId);
+      const fragment = getReadableFragment(fragmentId);
       await services.shareFile(fragment.path, 'video/mp4');
       appendFragmentEntry(services, 'fragmentShared', fragment);
     },
@@ -92,7 +93,8 @@ export function createRecordingsController(
     },
 
     async openRootDirectory() {
-      const path = findLatestRootDirectory() ?? (await prepareInternalDirectory());
+      const path =
+        findLatestRootDirectory() ?? (await prepareInternalDirectory(engine, catalog.volumes));
       return { opened: await device.openDirectory(path), path };
     },
   };

@@ -33,6 +33,8 @@ export type OpenedFragment = Pick<
 export interface ListedFragment extends Fragment {
   /** True while the fragment's volume is not mounted. */
   absent: boolean;
+  /** True if the volume is mounted and the file was moved or deleted outside the app. */
+  missing: boolean;
   /** False for a fragment of the running session, and for an absent one. */
   deletable: boolean;
 }

@@ -1,6 +1,7 @@
 import type { Volume } from '../../modules/webcast';
 import { EventEmitter } from '../event-emitter';
 import type { Credentials } from '../link/login';
+import { findWritableDirectory } from '../recordings/writable-directory';
 import { TaskQueue } from '../task-queue';
 import type { SessionCommand } from './commands';
 import type { SessionDependencies } from './dependencies';
@@ -63,16 +64,11 @@ export class CommandExecutor {
   }
 
   private async probeVolume(volume: Volume): Promise<SessionEvent> {
-    const { target, publicDirectory, appDirectory } = volume;
-    for (const directory of [publicDirectory, appDirectory]) {
-      try {
-        await this.dependencies.services.engine.executeCommand('prepareDirectory', { directory });
-        return { type: 'volumeProbed', target, writableDirectory: directory };
-      } catch (error) {
-        console.warn(`Directory ${directory} is not writable: ${String(error)}`);
-      }
-    }
-    return { type: 'volumeProbed', target, writableDirectory: null };
+    const writableDirectory = await findWritableDirectory(
+      this.dependencies.services.engine,
+      volume,
+    );
+    return { type: 'volumeProbed', target: volume.target, writableDirectory };
   }
 
   private performEffect(

@@ -6,6 +6,8 @@ export const INACTIVITY_TIMEOUT_MS = 3000;
 export const STARTUP_TIMEOUT_MS = 6000;
 /** Time allowed for closing the last fragment before the session ends without waiting for it. */
 export const STOP_TIMEOUT_MS = 10_000;
+/** Time that the launch waits for the volumes, and for the repairs. A stalled card blocks both. */
+export const LAUNCH_STEP_TIMEOUT_MS = 10_000;
 export const MIN_CLOCK_JUMP_MS = 2000;
 
 export const FRAME_RATE = 30;

@@ -1,4 +1,4 @@
-import type { CameraSettings, ClockReading } from '../../modules/webcast';
+import type { CameraSettings, ClockReading, Volume } from '../../modules/webcast';
 import type { LinkPlan } from '../link/link-plan';
 import type { Settings } from '../setup/types';
 import type { SessionConfig, SessionModel } from './model';
@@ -11,6 +11,7 @@ export function createSessionModel(
   config: SessionConfig,
   plan: LinkPlan,
   startTime: ClockReading,
+  lastKnownVolumes: Volume[],
 ): SessionModel {
   return {
     config,
@@ -35,7 +36,7 @@ export function createSessionModel(
     },
     storage: {
       target: config.settings.storageTarget,
-      volumes: [],
+      volumes: lastKnownVolumes,
       writableDirectories: {},
       probePending: {},
       sdCardFailed: false,

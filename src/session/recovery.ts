@@ -4,7 +4,9 @@ import { sessions } from '../database/schema';
 import { hasRequiredPermissions } from '../permissions/permissions-controller';
 import { listSessionFragments } from '../recordings/fragment-repository';
 import type { Database } from '../services';
+import { waitAtMost } from '../wait-at-most';
 import { closeInterruptedSession } from './close-interrupted-session';
+import { LAUNCH_STEP_TIMEOUT_MS } from './constants';
 import type { SessionDependencies } from './dependencies';
 import { restoreDoNotDisturb } from './do-not-disturb';
 import { getLatestSession, listSessions } from './session-repository';
@@ -23,18 +25,12 @@ export function getRecoveryStatus(database: Database): SessionStatus['recovery']
 }
 
 async function recoverSessions(dependencies: SessionDependencies): Promise<void> {
-  const { services, permissions, catalog } = dependencies;
-  const { database, device, engine } = services;
+  const { services, permissions } = dependencies;
+  const { database, device } = services;
   const interruptedSessions = listSessions(database, isNull(sessions.endedAt));
   if (interruptedSessions.length === 0) return;
 
-  // If only the JavaScript runtime restarted, the native side still runs the interrupted session.
-  await settleSteps([
-    device.stopCapture(),
-    engine.executeCommand('stopSession', {}),
-    device.stopForegroundService(),
-  ]);
-  await catalog.repairFragments();
+  await waitAtMost(stopAndRepair(dependencies), LAUNCH_STEP_TIMEOUT_MS);
 
   // Android 10 records no exit reason, so a permission that is now missing counts as one.
   const permissionRevoked =
@@ -45,6 +41,19 @@ async function recoverSessions(dependencies: SessionDependencies): Promise<void>
       closeInterruptedSession(transaction, session, permissionRevoked);
     }
   });
+}
+
+async function stopAndRepair({ services, catalog }: SessionDependencies): Promise<void> {
+  const { device, engine } = services;
+  // Pinning outlives the process. The rest outlives a restart of only the JavaScript runtime.
+  await settleSteps([
+    device.setScreenPinned(false),
+    device.setKeepScreenOn(false),
+    device.stopCapture(),
+    engine.executeCommand('stopSession', {}),
+    device.stopForegroundService(),
+  ]);
+  await catalog.repairFragments();
 }
 
 async function settleSteps(steps: Promise<unknown>[]): Promise<void> {

@@ -43,7 +43,8 @@ export function createSessionController(dependencies: SessionDependencies): Sess
     }
     const { targetBitrateKbps, resolution } = profile;
     const config = { sessionId: nanoid(), election, settings, targetBitrateKbps, resolution };
-    const model = createSessionModel(config, createLinkPlan(profile), device.readClock());
+    const plan = createLinkPlan(profile);
+    const model = createSessionModel(config, plan, device.readClock(), catalog.volumes);
     return new SessionRunner(model, profile, executor, device);
   }
 

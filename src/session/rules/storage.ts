@@ -13,8 +13,9 @@ export function applyStorageRules(session: SessionModel, event: SessionEvent): S
   switch (event.type) {
     case 'tick':
       expireProbes(session);
-      // A stalled card can block the readings too, so a switch cannot depend on new ones.
-      return storage.volumes.length > 0 ? evaluateStorage(session) : [];
+      // A stalled card can block the readings too, so recording cannot depend on new ones.
+      if (storage.volumes.length === 0) return [];
+      return [...evaluateStorage(session), ...requestProbes(session)];
     case 'readingsReceived':
       storage.volumes = event.readings.volumes;
       return [...evaluateStorage(session), ...requestProbes(session)];

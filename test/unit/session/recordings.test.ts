@@ -81,6 +81,43 @@ describe('a fragment', () => {
   });
 });
 
+describe('a fragment whose file was deleted outside the app', () => {
+  async function returnToApp({ device, recordings }) {
+    device.emitEvent('foregrounded', {});
+    await recordings.waitUntilIdle();
+  }
+
+  async function deleteFileOutsideApp() {
+    const { app, fragment } = await recordFragment();
+    app.engine.files.delete(fragment.path);
+    await returnToApp(app);
+    return { app, fragment };
+  }
+
+  test('is listed as missing when the operator returns to the app', async () => {
+    const { app } = await deleteFileOutsideApp();
+    expect(listAllFragments(app)).toMatchObject([{ missing: true }]);
+  });
+
+  test('is listed as missing after the next launch', async () => {
+    const app = await relaunchAfterKill((await deleteFileOutsideApp()).app);
+    await app.recordings.waitUntilIdle();
+    expect(listAllFragments(app)).toMatchObject([{ missing: true }]);
+  });
+
+  test('is not shared', async () => {
+    const { app, fragment } = await deleteFileOutsideApp();
+    await expect(app.recordings.shareFragment(fragment.id)).rejects.toThrow('does not exist');
+  });
+
+  test('is listed as before once the file is restored', async () => {
+    const { app, fragment } = await deleteFileOutsideApp();
+    app.engine.files.set(fragment.path, { ...CLOSED_FILE });
+    await returnToApp(app);
+    expect(listAllFragments(app)).toEqual([fragment]);
+  });
+});
+
 describe('the tree', () => {
   test('lists dates newest first, with their totals', async () => {
     const app = await startLiveSession();
@@ -181,6 +218,13 @@ describe('Open folder', () => {
     await app.recordings.openRootDirectory();
     expect(app.device.openedDirectories).toEqual([INTERNAL_VOLUME.publicDirectory]);
   });
+
+  test('opens the app directory when the public directory is not writable', async () => {
+    const app = await setUpApplication();
+    app.engine.unwritableDirectories.add(INTERNAL_VOLUME.publicDirectory);
+    await app.recordings.openRootDirectory();
+    expect(app.device.openedDirectories).toEqual([INTERNAL_VOLUME.appDirectory]);
+  });
 });
 
 describe('a file with no row', () => {
@@ -204,6 +248,15 @@ describe('a file with no row', () => {
       startedAt: new Date(2026, 3, 23, 7, 30).toISOString(),
       sha256: expect.any(String),
     });
+  });
+
+  test('on a read-only or full volume is listed although it cannot be repaired', async () => {
+    const app = await setUpApplication();
+    app.engine.handlers.repairFragment = rejectCall;
+    app.engine.files.set(`${SD_VOLUME.publicDirectory}/old.mp4`, { ...CLOSED_FILE });
+    insertSdCard(app);
+    await app.recordings.waitUntilIdle();
+    expect(listAllFragments(app)).toMatchObject([{ status: 'writing', sizeBytes: 1000 }]);
   });
 
   test('that a scan finds during a session is imported only after Stop', async () => {

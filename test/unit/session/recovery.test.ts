@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { LAUNCH_STEP_TIMEOUT_MS } from '../../../src/session/constants';
 import {
   flushPromises,
   launchApplication,
@@ -14,6 +15,7 @@ import {
   insertSdCard,
   listAllFragments,
   rejectCall,
+  RELEASED_DEVICE,
   silenceWarnings,
   summarizeJournal,
 } from './support';
@@ -124,6 +126,49 @@ describe('the launch after a kill', () => {
     services.engine.handlers.listRecordings = ({ directory }) =>
       directory === INTERNAL_VOLUME.publicDirectory ? hangForever() : listRecordings({ directory });
     const app = await launchApplication(services);
+    expect(app.getStatus().recovery).toEqual({ fragmentCount: 1 });
+  });
+});
+
+test('a restart of only the JavaScript runtime releases the device', async () => {
+  const { services } = await runSession();
+  const app = await launchApplication({ ...restartProcess(services), device: services.device });
+  expect(app.device).toMatchObject(RELEASED_DEVICE);
+});
+
+describe('the launch with a stalled SD card', () => {
+  beforeEach(() => void jest.useFakeTimers());
+  afterEach(() => void jest.useRealTimers());
+
+  const STALLED_CALLS = [
+    ['getReadings', (services) => services.device],
+    ['repairFragment', (services) => services.engine.handlers],
+  ] as const;
+
+  /** Launches after a kill. Every call of `methodName` waits for `endStall`. */
+  async function launchWithStall(methodName, getOwner) {
+    const killed = await runSession({ storageTarget: 'sd' }, insertSdCard);
+    const services = restartProcess(killed.services);
+    const owner = getOwner(services);
+    const method = owner[methodName];
+    let endStall;
+    const stall = new Promise((resolve) => (endStall = resolve));
+    owner[methodName] = (parameters) => stall.then(() => method(parameters));
+
+    const launch = launchApplication(services);
+    await jest.advanceTimersByTimeAsync(LAUNCH_STEP_TIMEOUT_MS);
+    return { app: await launch, endStall };
+  }
+
+  test.each(STALLED_CALLS)('offers Resume while %s hangs', async (...stalledCall) => {
+    const { app } = await launchWithStall(...stalledCall);
+    expect(app.getStatus().recovery).toEqual({ fragmentCount: 0 });
+  });
+
+  test.each(STALLED_CALLS)('recovers the open fragment once %s returns', async (...stalledCall) => {
+    const { app, endStall } = await launchWithStall(...stalledCall);
+    endStall();
+    await app.recordings.waitUntilIdle();
     expect(app.getStatus().recovery).toEqual({ fragmentCount: 1 });
   });
 });

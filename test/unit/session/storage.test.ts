@@ -216,3 +216,13 @@ test('a tick repeats a startRecording command that failed', async () => {
   await app.advanceTime();
   expect(app.engine.recordingParameters).toMatchObject(ON_INTERNAL_STORAGE);
 });
+
+test('recording starts at the first tick while getReadings hangs', async () => {
+  const app = await setUpApplication();
+  app.device.getReadings = hangForever;
+  void app.session.startSession();
+  await app.advanceTime();
+  expect(app.engine.recordingParameters).toMatchObject({
+    directory: INTERNAL_VOLUME.publicDirectory,
+  });
+});

@@ -20,6 +20,6 @@ export function useIsTablet(): boolean {
 }
 
 /** The rendered size of text relative to the theme's, for layouts that must grow with it. */
-export function useTextScale(): number {
-  return use(BaseTextScaleContext) * useWindowDimensions().fontScale;
+export function useTextScale(maxFontScale = Infinity): number {
+  return use(BaseTextScaleContext) * Math.min(useWindowDimensions().fontScale, maxFontScale);
 }

@@ -27,7 +27,14 @@ export type Tone = keyof typeof tones;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
-export const sizes = { touchTarget: 48, icon: 20, iconSmall: 16, radius: 2, maxPageWidth: 1200 };
+export const sizes = {
+  touchTarget: 48,
+  tileWidth: 72,
+  icon: 20,
+  iconSmall: 16,
+  radius: 2,
+  maxPageWidth: 1200,
+};
 
 export const HEADING_FONT_FAMILY = 'NotoSerifDevanagari_600SemiBold';
 

@@ -10,7 +10,6 @@ interface TileButtonProps {
   label: string;
   /** Makes the button a switch. */
   checked?: boolean;
-  prominent?: boolean;
   disabled?: boolean;
   onPress?(): void;
 }
@@ -20,11 +19,10 @@ export function TileButton({
   icon: TileIcon,
   label,
   checked,
-  prominent = false,
   disabled = false,
   onPress,
 }: TileButtonProps): ReactNode {
-  const enabledColor = checked || prominent ? colors.background : colors.text;
+  const enabledColor = checked ? colors.background : colors.text;
   const contentColor = disabled ? colors.outline : enabledColor;
   return (
     <Pressable
@@ -33,18 +31,14 @@ export function TileButton({
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress?.()}
-      style={({ pressed }) => [
-        styles.tile,
-        checked && styles.checked,
-        prominent && styles.prominent,
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [styles.tile, checked && styles.checked, pressed && styles.pressed]}
     >
       <TileIcon size={sizes.icon} color={contentColor} />
       <Text
         variant="micro"
         bold
         color={contentColor}
+        style={styles.label}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}
@@ -55,19 +49,18 @@ export function TileButton({
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: 72,
+    minWidth: sizes.tileWidth,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: sizes.radius,
     backgroundColor: colors.scrim,
   },
+  label: { textAlign: 'center' },
   checked: { backgroundColor: colors.accent },
-  prominent: { backgroundColor: colors.text },
   pressed: { backgroundColor: colors.outline },
 });

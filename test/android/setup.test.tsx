@@ -9,6 +9,7 @@ import {
   pressControl,
   pressHardwareBack,
   renderScreens,
+  runAndRender,
   suppressLog,
 } from './support/render-screens';
 
@@ -108,7 +109,7 @@ describe('Test connection', () => {
 
 test('the SD card is offered only while one is mounted', async () => {
   expect(screen.queryByRole('radio', { name: 'SD card' })).toBeNull();
-  app.device.changeVolumes([INTERNAL_VOLUME, SD_VOLUME]);
+  await runAndRender(() => app.device.changeVolumes([INTERNAL_VOLUME, SD_VOLUME]));
   await advanceTimers(2000);
   expect(screen.getByRole('radio', { name: 'SD card' })).toBeVisible();
 });

@@ -22,6 +22,7 @@ export const summary = {
   reconnects: 'Reconnects',
   fragments: 'Fragments',
   totalSize: 'Total size',
+  wholeDay: 'The whole day at this booth',
   completed: 'Completed',
   crashed: 'Interrupted',
   notFound: 'This session is not on this phone. Look for its footage in Recordings.',

@@ -24,6 +24,7 @@ export const summary: typeof en.summary = {
   reconnects: 'कनेक्शन टूटा',
   fragments: 'खंड',
   totalSize: 'कुल आकार',
+  wholeDay: 'इस बूथ का पूरा दिन',
   completed: 'पूरा हुआ',
   crashed: 'बीच में रुका',
   notFound: 'यह सत्र इस फ़ोन पर नहीं है। इसकी फ़ुटेज रिकॉर्डिंग में देखें।',

@@ -5,9 +5,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Banner } from '../../ui/banner';
-import { Film, Square } from '../../ui/icons';
+import { CircleStop, Film } from '../../ui/icons';
 import { MaxFontScaleContext } from '../../ui/text';
-import { MAX_COMPACT_FONT_SCALE, spacing } from '../../ui/theme';
+import { useTextScale } from '../../ui/text-scale';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../ui/theme';
 import { TileButton } from '../../ui/tile-button';
 import { useSessionStatus } from '../application-context';
 import { CameraButtons } from '../camera-buttons';
@@ -21,6 +22,7 @@ export function BroadcastControls({ onFixCredentials }: { onFixCredentials(): vo
   const stopping = useSessionStatus((status) => status.state === 'stopping');
   const torchAvailable = useSessionStatus((status) => status.torchAvailable);
   const overlayInset = useOverlayInset();
+  const buttonWidth = sizes.tileWidth * useTextScale(MAX_COMPACT_FONT_SCALE);
   const [confirmingStop, setConfirmingStop] = useState(false);
   const closeConfirmation = useCallback(() => setConfirmingStop(false), []);
 
@@ -40,14 +42,13 @@ export function BroadcastControls({ onFixCredentials }: { onFixCredentials(): vo
           )}
         </ScrollView>
       </MaxFontScaleContext>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, { width: buttonWidth }]}>
         <ScrollView contentContainerStyle={styles.list}>
           <CameraButtons torchAvailable={torchAvailable} />
           <TileButton disabled icon={Film} label={t('recordings.title')} />
         </ScrollView>
         <TileButton
-          prominent
-          icon={Square}
+          icon={CircleStop}
           label={t('broadcast.stop')}
           disabled={stopping}
           onPress={() => setConfirmingStop(true)}

@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { DoubleRule } from '../../ui/double-rule';
 import { Film, House } from '../../ui/icons';
 import { Page } from '../../ui/page';
+import { Section } from '../../ui/section';
 import { StatusLabel } from '../../ui/status-label';
 import { spacing } from '../../ui/theme';
 import { useApplication, useRecordingsRevision } from '../application-context';
@@ -47,7 +49,10 @@ export function SummaryScreen(): ReactNode {
             )}
           </View>
           <SummaryFigures summary={summary} />
-          <DayTimeline sessionId={sessionId} />
+          <DoubleRule />
+          <Section title={t('summary.wholeDay')}>
+            <DayTimeline sessionId={sessionId} />
+          </Section>
         </>
       ) : (
         <Banner tone="neutral" title={t('summary.notFound')} />

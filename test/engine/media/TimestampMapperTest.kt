@@ -53,13 +53,20 @@ class TimestampMapperTest {
         assertTrue(maxErrorUs < 50_000, "maxErrorUs is $maxErrorUs")
     }
 
-    @Test
-    fun `brings sample-counted audio back in step after a short dropout`() {
+    @ParameterizedTest
+    @ValueSource(longs = [1000, 2900, 3500, 8000])
+    fun `sample-counted audio is in sync 30 s after a stall that overflowed its buffer`(stallMs: Long) {
         val mapper = TimestampMapper(DriftEstimator())
-        val errorsUs = (0..90 * secondUs step audioFrameUs).map { sampleTimeUs ->
-            val captureUs = sampleTimeUs + if (sampleTimeUs > 30 * secondUs) secondUs else 0
-            mapper.mapTimestamp(sampleTimeUs, nowUs = captureUs + 40_000) - captureUs
+        val stallStartUs = 30 * secondUs
+        val stallEndUs = stallStartUs + stallMs * 1000
+        val overflowUs = stallStartUs + secondUs / 2
+
+        val errorsUs = (0..overflowUs + 30 * secondUs step audioFrameUs).map { sampleTimeUs ->
+            val captureUs = if (sampleTimeUs < overflowUs) sampleTimeUs else sampleTimeUs + stallEndUs - overflowUs
+            val readUs = if (captureUs in stallStartUs..stallEndUs) stallEndUs else captureUs
+            mapper.mapTimestamp(sampleTimeUs, nowUs = readUs + 40_000) - captureUs
         }
+
         assertEquals(0, errorsUs.last())
     }
 }

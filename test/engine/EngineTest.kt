@@ -8,6 +8,8 @@ import webcast.engine.media.Frame
 import webcast.engine.media.VideoFrame
 import webcast.engine.media.VideoOutput
 import webcast.engine.media.toAnnexB
+import webcast.host.DiskFault
+import webcast.host.FaultyDisk
 import webcast.host.ManualClock
 import webcast.support.FakeEncoderControl
 import webcast.support.FakeEventSink
@@ -32,7 +34,8 @@ class EngineTest {
     private val clip = TestClip()
     private val clock = ManualClock()
     private val events = FakeEventSink()
-    private val engine = Engine(clock, FakeEncoderControl(), events)
+    private val disk = FaultyDisk()
+    private val engine = Engine(clock, FakeEncoderControl(), events, disk)
     private val bothOutputs = VideoOutput.entries.toSet()
 
     private fun executeCommand(name: String, vararg parameters: Pair<String, Any?>): CommandResult {
@@ -76,12 +79,8 @@ class EngineTest {
         startSession()
         writeFrames(frames)
         stopSession()
-        assertEquals(
-            frames.filterIsInstance<AudioFrame>().map {
-                it.md5
-            },
-            readPackets(getLastClosedFile(), "a").map { it.md5 },
-        )
+        val expectedHashes = frames.filterIsInstance<AudioFrame>().map { it.md5 }
+        assertEquals(expectedHashes, readPackets(getLastClosedFile(), "a").map { it.md5 })
     }
 
     @Test
@@ -89,13 +88,8 @@ class EngineTest {
         startSession()
         writeFrames(clip.createFrames(34_000).filter { it is VideoFrame || it.timestampUs !in 2_000_000..32_000_000 })
         val reports = events.getEvents("stateChanged").map { it["audioActive"] }
-        assertEquals(
-            listOf(false, true, false, true),
-            reports.filterIndexed { index, it ->
-                it !=
-                    reports.getOrNull(index - 1)
-            },
-        )
+        val changes = reports.filterIndexed { index, isActive -> isActive != reports.getOrNull(index - 1) }
+        assertEquals(listOf(false, true, false, true), changes)
     }
 
     @Test
@@ -131,6 +125,14 @@ class EngineTest {
         executeCommand("writeTextFile", "path" to path, "text" to "a longer text")
         assertEquals(expected, executeCommand("writeTextFile", "path" to path, "text" to "abc"))
         assertEquals(expected, executeCommand("hashFile", "path" to path))
+    }
+
+    @Test
+    fun `a text file keeps its content when a full disk fails its replacement`() {
+        val file = File(directory, "SHA256SUMS").apply { writeText("old content") }
+        disk.setFault(directory, DiskFault.FULL)
+        assertFailsWith<IOException> { executeCommand("writeTextFile", "path" to file.path, "text" to "new content") }
+        assertEquals(listOf("old content"), directory.listFiles()!!.map(File::readText))
     }
 
     @Test

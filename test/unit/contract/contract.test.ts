@@ -49,7 +49,7 @@ test('the engine declares every name that the uncompiled shell imports from it',
     const segments = qualifiedName.split('.');
     const name = segments.pop();
     const packageText = joinSources(sources, new RegExp(`^${segments.join('/')}/\\w+\\.kt$`));
-    return !new RegExp(`^(?!private)(\\w+ )*(class|interface|fun) ${name}\\b`, 'm').test(
+    return !new RegExp(`^(?!private)(\\w+ )*(class|interface|object|fun) ${name}\\b`, 'm').test(
       packageText,
     );
   });

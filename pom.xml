@@ -10,7 +10,7 @@
 
   <properties>
     <project.build.sourceEncoding>UTF-8</project.build.sourceEncoding>
-    <!-- The versions that Expo SDK 57 and React Native put in the phone build. -->
+    <!-- The versions that the phone build compiles against. At run time Expo supplies Okio 3. -->
     <kotlin.version>2.1.20</kotlin.version>
     <okio.version>2.9.0</okio.version>
   </properties>

@@ -20,7 +20,7 @@ export const alerts = {
   },
   storageCritical: {
     title: 'Storage is full. Recording has stopped.',
-    advice: 'Recording resumes by itself when space is freed.',
+    advice: 'Tell your supervisor. Recording resumes when space is freed.',
   },
   recordingFailed: {
     title: 'The recording cannot be saved',

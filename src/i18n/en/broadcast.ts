@@ -38,6 +38,6 @@ export const notification = {
   channelName: 'Broadcast',
   title: 'Election Webcast is running',
   body: 'Tap to see whether this booth is live and recording.',
-  resumeTitle: 'The broadcast stopped when the phone restarted',
+  resumeTitle: 'The broadcast stopped unexpectedly',
   resumeBody: 'Tap to open Election Webcast and resume.',
 };

@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Election Webcast',
   back: 'Back',
-  cancel: 'Cancel',
   save: 'Save',
   optional: 'optional',
   show: 'Show hidden text',

@@ -20,7 +20,7 @@ export const alerts: typeof en.alerts = {
   },
   storageCritical: {
     title: 'स्टोरेज भर गया। रिकॉर्डिंग रुक गई है।',
-    advice: 'जगह खाली होने पर रिकॉर्डिंग अपने आप शुरू होगी।',
+    advice: 'पर्यवेक्षक को बताएँ। जगह खाली होने पर रिकॉर्डिंग फिर शुरू होगी।',
   },
   recordingFailed: {
     title: 'रिकॉर्डिंग सेव नहीं हो पा रही',

@@ -40,6 +40,6 @@ export const notification: typeof en.notification = {
   channelName: 'प्रसारण',
   title: 'निर्वाचन वेबकास्ट चल रहा है',
   body: 'प्रसारण और रिकॉर्डिंग की स्थिति देखने के लिए टैप करें।',
-  resumeTitle: 'फ़ोन रीस्टार्ट होने से प्रसारण रुक गया',
+  resumeTitle: 'प्रसारण अचानक रुक गया',
   resumeBody: 'ऐप खोलकर प्रसारण फिर शुरू करने के लिए टैप करें।',
 };

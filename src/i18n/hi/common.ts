@@ -3,7 +3,6 @@ import type { en } from '../en';
 export const common: typeof en.common = {
   appName: 'निर्वाचन वेबकास्ट',
   back: 'वापस',
-  cancel: 'रद्द करें',
   save: 'सेव करें',
   optional: 'वैकल्पिक',
   show: 'छिपे अक्षर दिखाएँ',

@@ -52,7 +52,7 @@ function OverlayText({ box, text, scale }: OverlayTextProps): ReactNode {
         <Text
           allowFontScaling={false}
           onLayout={(event) => setTextWidth(event.nativeEvent.layout.width)}
-          style={{ fontSize: box.fontSize, color: colors.white }}
+          style={[styles.text, { fontSize: box.fontSize }]}
         >
           {text}
         </Text>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.backdrop,
   },
+  text: { color: colors.white, writingDirection: 'ltr' },
   line: {
     width: MEASURING_WIDTH,
     flexDirection: 'row',

@@ -9,12 +9,12 @@ import { openDatabase } from './open-database';
 import { createPermissionService } from './permission-service';
 import { shareFile } from './share-file';
 
-export function createPhoneServices(): Services {
+export async function createPhoneServices(): Promise<Services> {
   const nativeModule = requireNativeModule<Engine & Device & PhonePermissions>('Webcast');
   return {
     engine: nativeModule,
     device: nativeModule,
-    database: openDatabase(),
+    database: await openDatabase(),
     secrets: { getSecret: getItemAsync, setSecret: setItemAsync },
     permissions: createPermissionService(nativeModule),
     shareFile,

@@ -6,7 +6,7 @@ export type StartupResult = { application: Application } | { error: unknown };
 /** Never rejects. */
 export async function startApplication(): Promise<StartupResult> {
   try {
-    return { application: await createApplication(createPhoneServices()) };
+    return { application: await createApplication(await createPhoneServices()) };
   } catch (error) {
     console.error('createApplication failed', error);
     return { error };

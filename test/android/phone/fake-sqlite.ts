@@ -1,8 +1,8 @@
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 /** The part of expo-sqlite's `SQLiteDatabase` that the app and drizzle call, on sql.js. */
-export async function createFakeConnection() {
-  const database = new (await initSqlJs()).Database();
+export async function createFakeConnection(fileBytes: Uint8Array | null = null) {
+  const database = new (await initSqlJs()).Database(fileBytes);
 
   function prepareSync(sql: string) {
     return {
@@ -17,5 +17,9 @@ export async function createFakeConnection() {
     };
   }
 
-  return { execSync: (sql: string) => database.run(sql), prepareSync: jest.fn(prepareSync) };
+  return {
+    execSync: (sql: string) => database.run(sql),
+    prepareSync: jest.fn(prepareSync),
+    closeSync: () => database.close(),
+  };
 }

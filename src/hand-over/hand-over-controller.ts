@@ -1,7 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { between } from 'drizzle-orm';
 
-import { fragments } from '../database/schema';
+import { listDateSessionIds } from '../recordings/fragment-repository';
 import type { Database } from '../services';
 import { listSessions } from '../session/session-repository';
 import { TaskQueue } from '../task-queue';
@@ -46,13 +45,7 @@ function getDay(database: Database, sessionId: string): BoothDay | null {
 }
 
 function listDays(database: Database, date: string): DayLink[] {
-  const recordedSessionIds = database
-    .selectDistinct({ sessionId: fragments.sessionId })
-    .from(fragments)
-    .where(between(fragments.hourFolder, `${date}/00`, `${date}/23`))
-    .all()
-    .map((row) => row.sessionId);
-
+  const recordedSessionIds = listDateSessionIds(database, date);
   return groupSessionsByDay(listSessions(database))
     .filter(
       (sessions) =>

@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { i18n } from 'i18next';
 
 import type { RecordingsController } from '../recordings/types';
+import { prepareInternalDirectory } from '../recordings/writable-directory';
 import type { Services } from '../services';
 import { isIntact } from './files/file-status';
 import { buildInventory } from './files/inventory';
@@ -64,14 +65,7 @@ export async function prepareHandOver(
 /** A day without footage still has a journal and a report, which go to internal storage. */
 async function createEmptyPart({ device, engine }: Services, day: BoothDay): Promise<Part> {
   const { volumes } = await device.getReadings();
-  const volume = volumes.find(({ target }) => target === 'internal');
-  if (!volume) throw new Error('readings.volumes has no internal volume');
-  const rootDirectory = await engine
-    .executeCommand('prepareDirectory', { directory: volume.publicDirectory })
-    .then(
-      () => volume.publicDirectory,
-      () => volume.appDirectory,
-    );
+  const rootDirectory = await prepareInternalDirectory(engine, volumes);
   const date = lightFormat(day.start.wallTimeMs, 'yyyy-MM-dd');
   return { storageTarget: 'internal', rootDirectory, date, files: [] };
 }

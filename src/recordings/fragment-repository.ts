@@ -107,6 +107,13 @@ export function listFragmentPaths(database: Database, directory: string): string
   return rows.map((row) => row.path);
 }
 
+/** The sessions that have a fragment on `date`. Null stands for fragments without a session. */
+export function listDateSessionIds(database: Database, date: string): (string | null)[] {
+  const query = database.selectDistinct({ sessionId: fragments.sessionId }).from(fragments);
+  const rows = query.where(matchDate(date)).all();
+  return rows.map((row) => row.sessionId);
+}
+
 /** Newest first. */
 export function listDateGroups(database: Database): FragmentGroup[] {
   const { date, ...totals } = getTableColumns(dateTotals);

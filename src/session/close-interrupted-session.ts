@@ -19,7 +19,7 @@ export function closeInterruptedSession(
   }
 
   const footageEndMs = getFootageEndMs(database, session);
-  if (session.elapsedMs - footageEndMs > INACTIVITY_TIMEOUT_MS && wasRecording(database, session)) {
+  if (getJournaledRecordingEndMs(database, session) - footageEndMs > INACTIVITY_TIMEOUT_MS) {
     // The frames were waiting for a stalled disk, or their file is beyond repair.
     appendEntry('recordingInterrupted', footageEndMs, 'writeFailed');
   }
@@ -54,9 +54,12 @@ function getFootageEndMs(database: Database, session: Session): number {
   return (fragment.startElapsedMs ?? 0) + fragment.durationSec * 1000;
 }
 
-function wasRecording(database: Database, session: Session): boolean {
-  const kinds = listJournalEntries(database, session.id).map((entry) => entry.kind);
-  return kinds.lastIndexOf('recordingStarted') > kinds.lastIndexOf('recordingInterrupted');
+/** The end of the footage according to the journal. Zero if the recording never started. */
+function getJournaledRecordingEndMs(database: Database, session: Session): number {
+  const entry = listJournalEntries(database, session.id).findLast(
+    ({ kind }) => kind === 'recordingStarted' || kind === 'recordingInterrupted',
+  );
+  return entry?.kind === 'recordingStarted' ? session.elapsedMs : (entry?.elapsedMs ?? 0);
 }
 
 /** The device clock's time at `elapsedMs` into the session, as an ISO string. */

@@ -225,6 +225,17 @@ export class FakeEngine extends EventEmitter<EngineEvents> implements Engine {
     this.updateStatus({ recording: false });
   }
 
+  /** Reports that a stalled disk has filled the recorder's queue. */
+  reportOverflow() {
+    this.emitEvent('error', {
+      ...this.clock.readClock(),
+      code: 'storage',
+      cause: 'overflow',
+      message: 'The queue is full',
+      directory: this.recordingParameters!.directory,
+    });
+  }
+
   private getClosedFile(path: string) {
     const file = this.files.get(path);
     if (!file) throw new Error(`${path}: ENOENT`);

@@ -32,6 +32,7 @@ export function findGaps(sessions: DaySession[], track: Track, dayEnd: Moment): 
       openGap = { start: moment, end: dayEnd, causes: [] };
       gaps.push(openGap);
     }
+    if (moment.offsetMs < openGap.start.offsetMs) openGap.start = moment;
     if (cause && !openGap.causes.includes(cause)) openGap.causes.push(cause);
   }
   return gaps;
@@ -61,14 +62,22 @@ function listTransitions(
 function listJournaledTransitions({ entries, start, end }: DaySession, track: Track): Transition[] {
   const { upKind, downKind } = TRACK_KINDS[track];
   const transitions: Transition[] = [];
-  let moment = start;
   for (const { kind, elapsedMs, occurredAt, cause } of entries) {
     if (elapsedMs === null || (kind !== upKind && kind !== downKind)) continue;
-    // A back-dated entry may neither precede the entry before it nor follow the session's end.
-    const offsetMs = start.offsetMs + elapsedMs;
-    if (offsetMs >= end.offsetMs) moment = end;
-    else if (offsetMs > moment.offsetMs) moment = { offsetMs, wallTimeMs: Date.parse(occurredAt) };
-    transitions.push({ moment, active: kind === upKind, cause: (cause ?? kind) as BreakCause });
+    const active = kind === upKind;
+    // A repeated interruption may be back-dated, but not to before the track last came up.
+    const earliest = transitions.findLast((other) => other.active !== active)?.moment ?? start;
+    const moment = { offsetMs: start.offsetMs + elapsedMs, wallTimeMs: Date.parse(occurredAt) };
+    transitions.push({
+      moment: clampMoment(moment, earliest, end),
+      active,
+      cause: (cause ?? kind) as BreakCause,
+    });
   }
   return transitions;
+}
+
+function clampMoment(moment: Moment, earliest: Moment, latest: Moment): Moment {
+  if (moment.offsetMs >= latest.offsetMs) return latest;
+  return moment.offsetMs > earliest.offsetMs ? moment : earliest;
 }

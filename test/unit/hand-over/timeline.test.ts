@@ -2,6 +2,7 @@ import { layOutBars } from '../../../src/hand-over/timeline/bars';
 import { findFragmentAt, getWallTimeMs } from '../../../src/hand-over/timeline/moments';
 import {
   type FakeApplication,
+  relaunchAfterKill,
   startLiveSession,
   startRecordingSession,
 } from '../../support/fake-application';
@@ -92,6 +93,27 @@ test('a failed recording under a live stream is shown as live only', async () =>
   await stopAfter(app, MINUTE_MS);
   expect(listBreaks(app)).toEqual([[10, 11, 'recording', 'writeFailed']]);
   expect(listStates(app)).toEqual(['live', 'liveOnly']);
+});
+
+describe('a break from a stalled disk starts at the last written frame', () => {
+  async function stallUntilOverflow() {
+    const app = await startTenLiveMinutes();
+    app.engine.updateStatus({ recording: false });
+    await advanceSession(app, 3 * MINUTE_MS);
+    app.engine.reportOverflow();
+    return app;
+  }
+
+  test('if Stop discards the queued frames', async () => {
+    const app = await stallUntilOverflow();
+    await stopAfter(app, MINUTE_MS);
+    expect(listBreaks(app)).toEqual([[10, 14, 'recording', 'overflow']]);
+  });
+
+  test('if a kill discards the queued frames', async () => {
+    const app = await relaunchAfterKill(await stallUntilOverflow());
+    expect(listBreaks(app)).toEqual([[10, 13, 'recording', 'overflow', 'writeFailed']]);
+  });
 });
 
 test('time without a picture is not live', async () => {

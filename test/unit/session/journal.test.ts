@@ -11,16 +11,6 @@ import { insertSdCard, setFreeSpace, silenceWarnings, summarizeJournal } from '.
 
 silenceWarnings();
 
-function emitOverflow({ engine, clock }) {
-  engine.emitEvent('error', {
-    ...clock.readClock(),
-    code: 'storage',
-    cause: 'overflow',
-    message: 'The queue is full',
-    directory: INTERNAL_VOLUME.publicDirectory,
-  });
-}
-
 test('a session with no fault has only its start and end, across a rotation', async () => {
   const app = await startLiveSession();
   await app.advanceTime(10_000);
@@ -127,7 +117,7 @@ describe('the recording', () => {
   test('is interrupted from an overflow until the disk takes frames again', async () => {
     const app = await startLiveSession();
     await app.advanceTime(30_000, { recording: false });
-    emitOverflow(app);
+    app.engine.reportOverflow();
     await app.advanceTime(10_000, { recording: false });
     app.engine.updateStatus({ recording: true });
     expect(summarizeJournal(app, 'recording').slice(1)).toEqual([
@@ -141,7 +131,7 @@ describe('the recording', () => {
     await app.advanceTime(4000);
     app.engine.updateStatus({ recording: false });
     await app.advanceTime(30_000);
-    emitOverflow(app);
+    app.engine.reportOverflow();
     await app.session.stopSession();
     expect(summarizeJournal(app)).toContain('4000 recordingInterrupted overflow');
   });

@@ -7,8 +7,8 @@ internal fun splitIntoBatches(frames: List<Frame>) = frames.groupBy { it.timesta
 
 internal fun muxInBatches(
     frames: List<Frame>,
-    initialStreams: Set<ElementaryStream> = ElementaryStream.entries.toSet(),
+    streams: Set<ElementaryStream> = ElementaryStream.entries.toSet(),
 ): ByteArray {
-    val muxer = TransportStreamMuxer(initialStreams)
+    val muxer = TransportStreamMuxer(streams)
     return splitIntoBatches(frames).map(muxer::muxFrames).reduce(ByteArray::plus)
 }

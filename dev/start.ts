@@ -5,6 +5,7 @@ import { lock } from 'proper-lockfile';
 
 import { buildEngine } from './host/build-engine';
 import { type IngestDetails, startIngest } from './ingest/ingest';
+import { findProgram } from './prerequisites';
 import { ServerGroup } from './server-group';
 import { startBundler } from './server/bundler';
 import { startDevServer } from './server/dev-server';
@@ -48,6 +49,15 @@ function printAddresses(pageUrl: string, ingest: IngestDetails): void {
 `);
 }
 
+/** Only a warning, because the user opens the browser and it need not be on PATH. */
+function warnIfChromiumMissing(): void {
+  try {
+    findProgram('chromium');
+  } catch (error) {
+    console.warn((error as Error).message);
+  }
+}
+
 /** A second copy would overwrite the database and "recover" the fragment that is being written. */
 async function lockDataDirectory(directory: string): Promise<void> {
   await lock(directory, { lockfilePath: path.join(directory, 'dev.lock') }).catch((error) => {
@@ -59,6 +69,7 @@ async function lockDataDirectory(directory: string): Promise<void> {
 }
 
 async function startServers(options: Options): Promise<void> {
+  warnIfChromiumMissing();
   await buildEngine();
   const dataDirectory = path.resolve(options.data);
   const ingest = await servers.addServer(startIngest({ port: options.ingestPort }));

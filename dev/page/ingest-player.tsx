@@ -4,6 +4,8 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ROUTES } from '../server/routes';
 
 const RETRY_DELAY_MS = 500;
+const MIN_LATENCY_SEC = 1;
+const MAX_LATENCY_SEC = 2.5;
 const STALL_CHECK_INTERVAL_MS = 1000;
 
 mpegts.LoggingControl.enableAll = false;
@@ -18,14 +20,15 @@ export function IngestPlayer(): ReactNode {
   useEffect(() => {
     if (!videoRef.current) return;
     let retryTimer: number | undefined;
-    const player = playStream(videoRef.current, () => {
+    // A player with an audio track stalls while the stream has no sound, even if it is muted.
+    const player = playStream(videoRef.current, !muted, () => {
       retryTimer ??= window.setTimeout(() => setStreamCount(streamCount + 1), RETRY_DELAY_MS);
     });
     return () => {
       clearTimeout(retryTimer);
       player.destroy();
     };
-  }, [streamCount]);
+  }, [streamCount, muted]);
 
   useEffect(() => {
     let lastPositionSec = 0;
@@ -46,15 +49,17 @@ export function IngestPlayer(): ReactNode {
   );
 }
 
-function playStream(video: HTMLVideoElement, onEnd: () => void): mpegts.Player {
+function playStream(video: HTMLVideoElement, hasAudio: boolean, onEnd: () => void): mpegts.Player {
   const url = location.origin + ROUTES.ingestStream;
   const player = mpegts.createPlayer(
     // The server writes the FLV header before it has seen either track.
-    { type: 'flv', isLive: true, hasAudio: true, hasVideo: true, url },
+    { type: 'flv', isLive: true, hasAudio, hasVideo: true, url },
     {
       enableStashBuffer: false,
       lazyLoad: false,
       liveBufferLatencyChasing: true,
+      liveBufferLatencyMinRemain: MIN_LATENCY_SEC,
+      liveBufferLatencyMaxLatency: MAX_LATENCY_SEC,
       autoCleanupSourceBuffer: true,
     },
   );

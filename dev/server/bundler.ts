@@ -21,6 +21,8 @@ const POLL_INTERVAL_MS = 200;
 const OFFLINE_ENVIRONMENT = {
   BROWSER: 'none',
   EXPO_NO_TELEMETRY: '1',
+  // Headless mode would turn this on, and print a warning about it.
+  EXPO_NO_WEB_SETUP: '0',
   EXPO_OFFLINE: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from './support/fixtures';
 import { listFragmentPaths } from './support/recordings';
-import { expectVideoToPlay } from './support/video-element';
+import { expectFileToPlay } from './support/video-element';
 
 test.beforeEach(async ({ app }) => {
   await app.startLiveSession();
@@ -13,7 +13,7 @@ test.beforeEach(async ({ app }) => {
 test('Play plays the fragment', async ({ app }) => {
   await app.getButton(/^Play /).click();
 
-  await expectVideoToPlay(app.screen.locator('video'));
+  await expectFileToPlay(app.screen.locator('video'));
 });
 
 test('Share delivers the fragment unchanged', async ({ app, devServer, page }) => {

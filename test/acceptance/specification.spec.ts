@@ -1,14 +1,13 @@
 /** The specification's twelve acceptance checks, with its numbering. */
-import { statSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { getDecodeErrors, readDurationSec } from '../support/media';
+import { getDecodeErrors, readDurationSec, readPackets } from '../support/media';
 import { hasRedBackground } from './support/colors';
 import { expect, test } from './support/fixtures';
 import { readOverlayTexts } from './support/overlay-text';
-import { expectFileToGrow, listFragmentPaths } from './support/recordings';
+import { expectFileToGrow, getFirstStreamPath, listFragmentPaths } from './support/recordings';
 import { measureTimeToTextsMs } from './support/time-to-texts';
-import { expectVideoToPlay } from './support/video-element';
+import { expectFileToPlay } from './support/video-element';
 
 test('1. With the camera denied, the Permissions gate blocks the way to Setup', async ({ app }) => {
   await app.getButton('Grant Microphone').click();
@@ -130,11 +129,12 @@ test('7. After a force-kill, Home reports the recovered fragment and it plays', 
   await app.getButton('Recordings').click();
   await expect(app.screen.getByTestId('fragment-row')).toContainText('recovered');
   await app.getButton(/^Play /).click();
-  await expectVideoToPlay(app.screen.locator('video'));
+  await expectFileToPlay(app.screen.locator('video'));
   expect(await getDecodeErrors(listFragmentPaths(devServer)[0])).toBe('');
 });
 
 test('8. Below 0.5 GB a red banner shows, recording stops and LIVE continues', async ({
+  dataDirectory,
   app,
   devPage,
   devServer,
@@ -146,12 +146,13 @@ test('8. Below 0.5 GB a red banner shows, recording stops and LIVE continues', a
   expect(await hasRedBackground(app.getBanner('Storage is full'))).toBe(true);
   await expect(app.getText('REC')).toBeHidden();
   const [fragmentPath] = listFragmentPaths(devServer);
-  expect(await getDecodeErrors(fragmentPath)).toBe('');
-  const finalSizeBytes = statSync(fragmentPath).size;
-  await expectVideoToPlay(devPage.getReceivedVideo());
+  const finalFrameCount = (await readPackets(fragmentPath, 'video')).length;
+  await sleep(1000);
+  await expectFileToGrow(getFirstStreamPath(dataDirectory));
   await expect(app.getText('LIVE')).toBeVisible();
   expect(listFragmentPaths(devServer)).toEqual([fragmentPath]);
-  expect(statSync(fragmentPath).size).toBe(finalSizeBytes);
+  expect(await readPackets(fragmentPath, 'video')).toHaveLength(finalFrameCount);
+  expect(await getDecodeErrors(fragmentPath)).toBe('');
 });
 
 test('9. Back asks for confirmation, which takes a 2 s hold and not a tap', async ({
@@ -165,7 +166,8 @@ test('9. Back asks for confirmation, which takes a 2 s hold and not a tap', asyn
   await sleep(2500);
   await expect(app.getText('LIVE')).toBeVisible();
 
-  await app.getButton('Stop broadcast').click({ delay: 2500 });
+  // The margin keeps a busy page from handling the release before the hold's 2 s timer.
+  await app.getButton('Stop broadcast').click({ delay: 2900 });
   await expect(app.getHeading('Session summary')).toBeVisible();
 });
 

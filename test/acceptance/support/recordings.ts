@@ -15,6 +15,11 @@ export function listFragmentPaths(devServer: DevServer, volume: 'internal' | 'sd
     .sort();
 }
 
+/** The file to which the `ingest` fixture saves the first stream, while it receives it. */
+export function getFirstStreamPath(dataDirectory: string) {
+  return path.join(dataDirectory, 'received', 'stream-1.flv');
+}
+
 export async function expectFileToGrow(filePath: string) {
   const initialSizeBytes = statSync(filePath).size;
   await expect.poll(() => statSync(filePath).size).toBeGreaterThan(initialSizeBytes);

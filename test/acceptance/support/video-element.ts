@@ -1,14 +1,25 @@
 import { expect, type Locator } from '@playwright/test';
 
-/** Waits until Chromium decodes further pictures in a <video> element. */
-export async function expectVideoToPlay(video: Locator) {
-  const getFrameCount = () =>
-    video.evaluate(
-      (element: HTMLVideoElement) => element.getVideoPlaybackQuality().totalVideoFrames,
-    );
+const MIN_FRAME_COUNT = 10;
 
+function getDecodedFrameCount(video: Locator) {
+  return video.evaluate(
+    (element: HTMLVideoElement) => element.getVideoPlaybackQuality().totalVideoFrames,
+  );
+}
+
+export async function expectFileToPlay(video: Locator) {
+  const getPositionSec = () => video.evaluate((element: HTMLVideoElement) => element.currentTime);
+  await expect.poll(getPositionSec).toBeGreaterThan(1);
+  await expect.poll(() => getDecodedFrameCount(video)).toBeGreaterThan(MIN_FRAME_COUNT);
+}
+
+export async function expectStreamToPlay(video: Locator) {
+  // The count restarts with each new stream, so a failed attempt is repeated.
   await expect(async () => {
-    const initialFrameCount = await getFrameCount();
-    await expect.poll(getFrameCount, { timeout: 5000 }).toBeGreaterThan(initialFrameCount + 10);
+    const expectedCount = (await getDecodedFrameCount(video)) + MIN_FRAME_COUNT;
+    await expect
+      .poll(() => getDecodedFrameCount(video), { timeout: 5000 })
+      .toBeGreaterThan(expectedCount);
   }).toPass({ timeout: 20_000 });
 }

@@ -51,8 +51,8 @@ class StallTest(@TempDir root: File) {
     }
 
     @Test
-    fun `a card that stays stalled is left for the fallback before the buffer overflows`() {
-        startAndStallCard()
+    fun `a stalled card is left for the fallback before the buffer overflows`() {
+        startAndStallCard(syncIntervalMs = 1000)
 
         fixture.offerFrames(frames.selectInterval(1000, 45_000))
         fixture.waitUntilWritten()
@@ -61,8 +61,30 @@ class StallTest(@TempDir root: File) {
     }
 
     @Test
+    fun `a card that is stalled for 20 sync intervals is left although the buffer has room`() {
+        startAndStallCard(syncIntervalMs = 10)
+
+        fixture.advanceClockUntil("the backlog is written") { fixture.recorder.backlogBytes == 0L }
+
+        assertFilesHoldFrames(frames.selectInterval(0, 1000), fixture.stopRecording().takeLast(1))
+    }
+
+    @Test
+    fun `frames that wait for a stalled card follow a change of directory`() {
+        startAndStallCard(syncIntervalMs = 10, fallbackDirectory = null)
+
+        fixture.startRecording(directory = fixture.internalDirectory)
+        fixture.advanceClockUntil("the backlog is written") { fixture.recorder.backlogBytes == 0L }
+
+        assertFilesHoldFrames(frames.selectInterval(0, 1000), fixture.stopRecording().takeLast(1))
+    }
+
+    @Test
     fun `stopping on a stalled card writes the buffered frames to the fallback`() {
-        startAndStallCard()
+        startAndStallCard(syncIntervalMs = 1100)
+
+        val stop = fixture.recorder.stopRecording()
+        fixture.advanceClockUntil("the recording has stopped") { stop.isDone }
 
         assertFilesHoldFrames(frames.selectInterval(0, 1000), fixture.stopRecording().takeLast(1))
     }
@@ -82,12 +104,12 @@ class StallTest(@TempDir root: File) {
         assertEquals(emptyList(), fixture.getErrorCauses())
     }
 
-    private fun startAndStallCard() {
-        fixture.startRecording(fallbackDirectory = fixture.internalDirectory, syncIntervalMs = 100)
+    private fun startAndStallCard(syncIntervalMs: Long, fallbackDirectory: File? = fixture.internalDirectory) {
+        fixture.startRecording(fallbackDirectory = fallbackDirectory, syncIntervalMs = syncIntervalMs)
         fixture.writeFrames(frames.take(1))
         fixture.disk.setFault(fixture.cardDirectory, DiskFault.STALLED)
         fixture.offerFrames(frames.drop(1).selectInterval(0, 1000))
-        waitUntil("the stall exceeds the sync interval") { !fixture.recorder.isRecording(inactivityTimeoutMs = 100) }
+        waitUntil("the stall exceeds the sync interval") { !fixture.recorder.isRecording(syncIntervalMs) }
     }
 
     /** Appends a filler data NAL unit (ITU-T H.264, 7.3.2.7), which takes no time to encode or decode. */

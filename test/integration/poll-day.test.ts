@@ -17,6 +17,8 @@ describe('after two simulated hours with every kind of fault', () => {
   let day: PollDay;
 
   beforeAll(async () => {
+    // The app logs the faults that it survives.
+    jest.spyOn(console, 'warn').mockImplementation();
     const getRandom = seedrandom('short day');
     day = await runPollDay(DURATION_MS, [
       ...scheduleFaults(['outage', 'throttling', 'serverRestart'], FAULT_WINDOW, getRandom),

@@ -105,6 +105,14 @@ class SimulatedLinkTest {
         assertTrue(inFlightMs < 400, "$inFlightMs ms of media are in flight")
     }
 
+    @Property(tries = 10, seed = "6")
+    fun `a fast link with 500 ms of jitter carries the whole stream`(@ForAll seed: Int) {
+        val simulation = Simulation(roundTripMs = 50, linkKbps = 5000, jitterMs = 500, seed = seed)
+        simulation.runStream(durationMs = 60_000, BITRATE_KBPS)
+        val receivedKbps = simulation.receiver.receivedBytes * 8 / 60_000
+        assertTrue(receivedKbps > 0.95 * BITRATE_KBPS, "Received $receivedKbps kbps")
+    }
+
     private fun simulateOutage(outageMs: Long) = Simulation(roundTripMs = 60).apply {
         runStream(durationMs = 6000, BITRATE_KBPS)
         lossRatio = 1.0

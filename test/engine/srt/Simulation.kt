@@ -9,6 +9,8 @@ internal class Simulation(
     var linkKbps: Int = 20_000,
     var lossRatio: Double = 0.0,
     private val maxQueueMs: Long = 500,
+    /** The upload's extra delay is drawn from 0 to this every 100 ms. Packets stay in order. */
+    private val jitterMs: Int = 0,
     seed: Int = 1,
 ) {
     private class Transit(val datagram: ByteArray, val arrivalNs: Long)
@@ -18,6 +20,7 @@ internal class Simulation(
     private val downloads = ArrayDeque<Transit>()
     private var nowNs = 0L
     private var linkFreeNs = 0L
+    private var extraDelayNs = 0L
 
     private val parameters = createParameters(SEQUENCE_NUMBER_MASK - random.nextInt(1000), roundTripMs)
     private val connection = SrtConnection(parameters, nowNs, ::uploadDatagram)
@@ -47,6 +50,7 @@ internal class Simulation(
 
     private fun advanceOneMillisecond() {
         nowNs += NS_PER_MS
+        if (jitterMs > 0 && nowNs % (100 * NS_PER_MS) == 0L) extraDelayNs = random.nextInt(jitterMs) * NS_PER_MS
         deliverArrivals(uploads, receiver::receiveDatagram)
         receiver.runTimers(nowNs / NS_PER_MS)
         deliverArrivals(downloads) { connection.receiveDatagram(it.toBuffer(), nowNs) }
@@ -57,15 +61,12 @@ internal class Simulation(
         sentBytes += datagram.size
         if (linkFreeNs - nowNs > maxQueueMs * NS_PER_MS) return
         linkFreeNs = maxOf(linkFreeNs, nowNs) + (datagram.size + IP_AND_UDP_HEADER_BYTES) * 8 * NS_PER_MS / linkKbps
-        propagateDatagram(datagram, uploads, linkFreeNs)
+        propagateDatagram(datagram, uploads, linkFreeNs + extraDelayNs)
     }
 
     private fun propagateDatagram(datagram: ByteArray, direction: ArrayDeque<Transit>, departureNs: Long) {
-        if (random.nextDouble() >=
-            lossRatio
-        ) {
-            direction.add(Transit(datagram, departureNs + roundTripMs * NS_PER_MS / 2))
-        }
+        if (random.nextDouble() < lossRatio) return
+        direction.add(Transit(datagram, departureNs + roundTripMs * NS_PER_MS / 2))
     }
 
     private fun deliverArrivals(direction: ArrayDeque<Transit>, deliverDatagram: (ByteArray) -> Unit) {

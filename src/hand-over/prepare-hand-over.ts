@@ -30,16 +30,15 @@ export async function prepareHandOver(
   const deviceInfo = await device.getDeviceInfo();
   const inventory = await buildInventory(engine, recordings, day);
   const journalCsv = formatJournalCsv(day, inventory, deviceInfo);
-  const [firstPart, ...otherParts] = splitIntoParts(inventory.files);
-  const parts: [Part, ...Part[]] = [
-    firstPart ?? (await createEmptyPart(services, day)),
-    ...otherParts,
-  ];
+  const parts = await orderParts(services, day, await splitIntoParts(engine, inventory.files));
 
-  // The journal lists every file with its hash, so an equal journal gives an equal fingerprint.
+  // The journal lists every file with its hash, so it and part 1 determine the fingerprint.
   const storedVersions = listHandOvers(database, day.id);
   const latestVersion = storedVersions.at(-1);
-  const equalVersion = latestVersion?.journalCsv === journalCsv ? latestVersion : null;
+  const unchanged =
+    latestVersion?.journalCsv === journalCsv &&
+    latestVersion.copySources[0]?.rootDirectory === parts[0].rootDirectory;
+  const equalVersion = unchanged ? latestVersion : null;
   const version = equalVersion?.version ?? storedVersions.length + 1;
 
   const handOver: HandOver = {
@@ -62,10 +61,19 @@ export async function prepareHandOver(
   return handOver;
 }
 
-/** A day without footage still has a journal and a report, which go to internal storage. */
+/** Part 1 holds the journal and the report, so it is the first writable part. */
+async function orderParts(
+  services: Services,
+  day: BoothDay,
+  parts: Part[],
+): Promise<[Part, ...Part[]]> {
+  const firstPart = parts.find((part) => part.writable) ?? (await createEmptyPart(services, day));
+  return [firstPart, ...parts.filter((part) => part !== firstPart)];
+}
+
 async function createEmptyPart({ device, engine }: Services, day: BoothDay): Promise<Part> {
   const { volumes } = await device.getReadings();
   const rootDirectory = await prepareInternalDirectory(engine, volumes);
   const date = lightFormat(day.start.wallTimeMs, 'yyyy-MM-dd');
-  return { storageTarget: 'internal', rootDirectory, date, files: [] };
+  return { storageTarget: 'internal', rootDirectory, date, files: [], writable: true };
 }

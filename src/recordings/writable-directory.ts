@@ -1,18 +1,24 @@
 import type { Engine, Volume } from '../../modules/webcast';
 import { listRootDirectories } from './paths';
 
+/** Resolves to false if `directory` is not writable. */
+export async function tryPrepareDirectory(engine: Engine, directory: string): Promise<boolean> {
+  try {
+    await engine.executeCommand('prepareDirectory', { directory });
+    return true;
+  } catch (error) {
+    console.warn(`Directory ${directory} is not writable: ${String(error)}`);
+    return false;
+  }
+}
+
 /** Prepares the first root directory of `volume` that is writable. Null if neither is. */
 export async function findWritableDirectory(
   engine: Engine,
   volume: Volume,
 ): Promise<string | null> {
   for (const directory of listRootDirectories(volume)) {
-    try {
-      await engine.executeCommand('prepareDirectory', { directory });
-      return directory;
-    } catch (error) {
-      console.warn(`Directory ${directory} is not writable: ${String(error)}`);
-    }
+    if (await tryPrepareDirectory(engine, directory)) return directory;
   }
   return null;
 }

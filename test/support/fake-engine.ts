@@ -102,6 +102,9 @@ export class FakeEngine extends EventEmitter<EngineEvents> implements Engine {
     },
     deleteFile: ({ path }) => void this.files.delete(path),
     writeTextFile: ({ path, text }) => {
+      if ([...this.unwritableDirectories].some((directory) => path.startsWith(directory))) {
+        throw new Error(`${path}: EACCES`);
+      }
       this.files.set(path, { sizeBytes: text.length, durationMs: 0, finalized: true, text });
       return hashText(text);
     },

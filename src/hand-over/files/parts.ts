@@ -1,5 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
+import type { Engine } from '../../../modules/webcast';
+import { tryPrepareDirectory } from '../../recordings/writable-directory';
 import { formatFileNamePrefix } from '../../setup/overlay';
 import type { BoothDay } from '../timeline/types';
 import type { CopySource } from '../types';
@@ -10,10 +12,12 @@ import type { InventoryFile } from './inventory';
 /** The day's footage under one `Recordings` directory. A manifest cannot span two volumes. */
 export interface Part extends Pick<InventoryFile, 'storageTarget' | 'rootDirectory' | 'date'> {
   files: InventoryFile[];
+  /** False on a card that has become read-only. Its manifest then exists only in part 1. */
+  writable: boolean;
 }
 
 /** Each part's `date` is that of its first file. */
-export function splitIntoParts(files: InventoryFile[]): Part[] {
+export async function splitIntoParts(engine: Engine, files: InventoryFile[]): Promise<Part[]> {
   const partsByRoot = new Map<string, Part>();
   for (const file of files.filter(({ status }) => isInManifest(status))) {
     const { storageTarget, rootDirectory, date } = file;
@@ -22,6 +26,7 @@ export function splitIntoParts(files: InventoryFile[]): Part[] {
       rootDirectory,
       date,
       files: [],
+      writable: await tryPrepareDirectory(engine, rootDirectory),
     };
     part.files.push(file);
     partsByRoot.set(rootDirectory, part);

@@ -37,7 +37,9 @@ export async function writeParts(
     const partDirectory = getPartDirectory(day, part, { version, partNumber });
     const partManifest = formatFootageLines(part);
     const copyName = formatPartManifestName(partNumber);
-    await writeFile(engine, `${partDirectory}/${MANIFEST_FILE_NAME}`, partManifest);
+    if (part.writable) {
+      await writeFile(engine, `${partDirectory}/${MANIFEST_FILE_NAME}`, partManifest);
+    }
     const copySha256 = await writeFile(engine, `${directory}/${copyName}`, partManifest);
     manifest += formatLine(copySha256, copyName);
   }

@@ -29,12 +29,12 @@ async function prepareFileStatuses(app: FakeApplication) {
   return rows.filter(({ event }) => event === 'file').map(({ status }) => status);
 }
 
-test('preparing only lists directories and writes text', async () => {
+test('preparing reads no footage', async () => {
   const app = await recordDay();
   app.engine.commands.length = 0;
   await prepareLatestDay(app);
   expect(new Set(app.engine.commands.map(({ name }) => name))).toEqual(
-    new Set(['listRecordings', 'writeTextFile']),
+    new Set(['listRecordings', 'prepareDirectory', 'writeTextFile']),
   );
 });
 

@@ -3,6 +3,7 @@ import { cpSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { SETUP_INPUT } from '../../support/fake-application';
+import { SD_VOLUME } from '../../support/fake-services';
 import {
   HOUR_MS,
   listLatestFragments,
@@ -11,6 +12,7 @@ import {
   recordSession,
   recordTwoVolumeDay,
 } from '../hand-over/day-fixtures';
+import { insertSdCard, silenceWarnings } from '../session/support';
 import { copyHandOver, createFailure, PASSED, runVerify } from './verify-fixtures';
 
 const recordPastMidnight = () =>
@@ -59,6 +61,38 @@ test.each(['sd', 'internal'])('a copy of only the %s volume fails', async (volum
   expect(await runVerify(path.join(root, volume))).toMatchObject({
     verified: false,
     output: expect.stringContaining('other storage'),
+  });
+});
+
+describe('a day on an SD card that has become read-only', () => {
+  silenceWarnings();
+
+  const recordOnSdCard = () => recordDay({ storageTarget: 'sd' }, insertSdCard);
+
+  function makeSdCardReadOnly({ engine }) {
+    engine.unwritableDirectories.add(SD_VOLUME.publicDirectory);
+  }
+
+  test.each([recordOnSdCard, recordTwoVolumeDay])(
+    'passes once part2.sha256 is copied beside the footage, after %p',
+    async (record) => {
+      const app = await record();
+      makeSdCardReadOnly(app);
+      const { root, directory, fingerprint } = await copyHandOver(app);
+      const partName = `${path.basename(directory)}_part2`;
+      cpSync(
+        path.join(directory, 'part2.sha256'),
+        path.join(root, SD_VOLUME.publicDirectory, '2026-04-23', partName, 'SHA256SUMS'),
+      );
+      expect(await runVerify(root, [fingerprint])).toMatchObject(PASSED);
+    },
+  );
+
+  test('gets a new version, because its fingerprint changes', async () => {
+    const app = await recordOnSdCard();
+    await prepareLatestDay(app);
+    makeSdCardReadOnly(app);
+    expect((await prepareLatestDay(app)).version).toBe(2);
   });
 });
 

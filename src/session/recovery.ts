@@ -10,7 +10,7 @@ import { LAUNCH_STEP_TIMEOUT_MS } from './constants';
 import type { SessionDependencies } from './dependencies';
 import { restoreDoNotDisturb } from './do-not-disturb';
 import { getLatestSession, listSessions } from './session-repository';
-import type { SessionStatus } from './types';
+import type { Session, SessionStatus } from './types';
 
 /** Cleans up after an unclean exit. Never rejects: the next launch repeats a step that failed. */
 export function recoverFromExit(dependencies: SessionDependencies): Promise<void> {
@@ -25,22 +25,29 @@ export function getRecoveryStatus(database: Database): SessionStatus['recovery']
 }
 
 async function recoverSessions(dependencies: SessionDependencies): Promise<void> {
-  const { services, permissions } = dependencies;
-  const { database, device } = services;
+  const { database } = dependencies.services;
   const interruptedSessions = listSessions(database, isNull(sessions.endedAt));
   if (interruptedSessions.length === 0) return;
 
   await waitAtMost(stopAndRepair(dependencies), LAUNCH_STEP_TIMEOUT_MS);
+  for (const session of interruptedSessions) {
+    const permissionRevoked = await wasPermissionRevoked(dependencies, session);
+    database.transaction((transaction) =>
+      closeInterruptedSession(transaction, session, permissionRevoked),
+    );
+  }
+}
 
-  // Android 10 records no exit reason, so a permission that is now missing counts as one.
-  const permissionRevoked =
-    !hasRequiredPermissions(permissions.store.getState()) ||
-    (await device.getLastExitReason().catch(() => 'other')) === 'permissionChange';
-  database.transaction((transaction) => {
-    for (const session of interruptedSessions) {
-      closeInterruptedSession(transaction, session, permissionRevoked);
-    }
-  });
+async function wasPermissionRevoked(
+  { services, permissions }: SessionDependencies,
+  { heartbeatAt }: Session,
+): Promise<boolean> {
+  const exitReason = await services.device
+    .getLastExitReason(Date.parse(heartbeatAt))
+    .catch(() => 'unsupported');
+  if (exitReason !== 'unsupported') return exitReason === 'permissionChange';
+  // Only an estimate: a permission granted with "Only this time" is also missing after a crash.
+  return !hasRequiredPermissions(permissions.store.getState());
 }
 
 async function stopAndRepair({ services, catalog }: SessionDependencies): Promise<void> {

@@ -4,6 +4,7 @@ import type {
   Device,
   DeviceEvents,
   DeviceReadings,
+  ExitReason,
   NetworkType,
   NotificationText,
   Volume,
@@ -40,7 +41,7 @@ export class FakeDevice extends EventEmitter<DeviceEvents> implements Device {
     thermalStatus: 0,
     volumes: [INTERNAL_VOLUME],
   };
-  lastExitReason: 'permissionChange' | 'other' = 'other';
+  lastExitReason: ExitReason = 'other';
   /** Null unless the foreground service runs. */
   notification: NotificationText | null = null;
   /** Null unless capture runs. */

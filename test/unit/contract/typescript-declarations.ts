@@ -10,7 +10,7 @@ const DEVICE_FILE_NAMES = ['device.ts', 'capture.ts'];
 const KOTLIN_ARGUMENT_TYPES: Partial<Record<Shape['kind'], string>> = {
   string: 'String',
   literal: 'String',
-  number: 'Int',
+  number: 'Double',
   boolean: 'Boolean',
   object: 'ReadableMap',
 };

@@ -108,15 +108,39 @@ describe('the launch after a kill', () => {
     expect(listStatuses(app)).toEqual(['closed', 'recovered']);
   });
 
-  test.each([
-    ['its exit reason', ({ device }) => (device.lastExitReason = 'permissionChange')],
-    ['its absence', ({ permissionStatuses }) => (permissionStatuses.camera = 'denied')],
-  ])('for a revoked permission, known by %s, ends the session cleanly', async (_, revoke) => {
+  async function launchWithoutCameraPermission(lastExitReason) {
     const services = restartProcess((await runSession()).services);
-    revoke(services);
+    services.permissionStatuses.camera = 'denied';
+    services.device.lastExitReason = lastExitReason;
+    return launchApplication(services);
+  }
+
+  test.each(['permissionChange', 'unsupported'])(
+    'with no camera permission and the exit reason %s ends the session cleanly',
+    async (lastExitReason) => {
+      const app = await launchWithoutCameraPermission(lastExitReason);
+      expect(app.getStatus().recovery).toBeNull();
+      expect(summarizeJournal(app).at(-1)).toBe('30000 sessionEnded permissionRevoked');
+    },
+  );
+
+  test('that ended a one-time camera permission ends the session as crashed', async () => {
+    const app = await launchWithoutCameraPermission('other');
+    expect(app.session.getLatestSummary().state).toBe('crashed');
+  });
+
+  test('for a permission that was revoked and granted again ends the session cleanly', async () => {
+    const services = restartProcess((await runSession()).services);
+    services.device.lastExitReason = 'permissionChange';
     const app = await launchApplication(services);
-    expect(app.getStatus().recovery).toBeNull();
-    expect(summarizeJournal(app).at(-1)).toBe('30000 sessionEnded permissionRevoked');
+    expect(app.session.getLatestSummary().state).toBe('ended');
+  });
+
+  test('asks only for an exit after the last heartbeat', async () => {
+    const services = restartProcess((await runSession()).services);
+    const getLastExitReason = jest.spyOn(services.device, 'getLastExitReason');
+    await launchApplication(services);
+    expect(getLastExitReason).toHaveBeenCalledWith(services.clock.wallTimeMs);
   });
 
   test('does not wait for the scan or for hashes', async () => {

@@ -30,6 +30,30 @@ class DeliveryTrackerTest {
     }
 
     @Test
+    fun `one short step among rare acknowledgements does not make them a measure`() {
+        repeat(5) { writeBatch() }
+        tracker.recordAcknowledgement(position, nowNs)
+        writeBatch()
+        tracker.recordAcknowledgement(2L * 128 * 1024, nowNs)
+
+        repeat(2) { writeBatch() }
+
+        assertEquals(0, progress.inFlightBytes)
+    }
+
+    @Test
+    fun `a repeated acknowledgement is not progress`() {
+        writeBatch()
+        for (sequenceNumber in listOf(4096L, 8192L)) tracker.recordAcknowledgement(sequenceNumber, nowNs)
+        repeat(10) { writeBatch() }
+        val lastProgressNs = progress.lastProgressNs
+
+        tracker.recordAcknowledgement(8192, nowNs)
+
+        assertEquals(lastProgressNs, progress.lastProgressNs)
+    }
+
+    @Test
     fun `a response that echoes no ping of ours is ignored`() {
         tracker.recordPingResponse(tracker.recordPing(position, nowNs) + 1000, nowNs)
 

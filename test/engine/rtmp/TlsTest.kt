@@ -2,10 +2,12 @@ package webcast.engine.rtmp
 
 import org.junit.jupiter.params.ParameterizedTest
 import org.junit.jupiter.params.provider.ValueSource
+import webcast.engine.uplink.FailureCause
 import webcast.engine.uplink.UplinkFixture
 import webcast.support.waitUntil
 import javax.net.ssl.ExtendedSSLSession
 import javax.net.ssl.SNIHostName
+import javax.net.ssl.SSLHandshakeException
 import javax.net.ssl.SSLSocket
 import kotlin.test.Test
 import kotlin.test.assertEquals
@@ -35,6 +37,13 @@ internal class TlsTest : UplinkFixture() {
         assertEquals("certificate", waitForError()["cause"])
         waitUntil("the connection closes") { server.connections.single().isClosed }
         assertEquals(0, server.connections.single().receivedBytes)
+    }
+
+    @Test
+    fun `a close during the handshake, as Android words it, is transient`() {
+        val failure = classifyTlsError(SSLHandshakeException("Connection closed by peer"))
+
+        assertEquals(FailureCause.SERVER_UNAVAILABLE, failure.failureCause)
     }
 
     @Test

@@ -1,6 +1,7 @@
 package webcast.engine.uplink
 
 import org.junit.jupiter.api.io.TempDir
+import webcast.engine.rtmp.Feedback
 import webcast.engine.rtmp.MessageType
 import webcast.engine.rtmp.MockConnection
 import webcast.engine.rtmp.getFrames
@@ -11,6 +12,7 @@ import webcast.support.getDecodeErrors
 import webcast.support.waitUntil
 import java.io.File
 import kotlin.test.Test
+import kotlin.test.assertContains
 import kotlin.test.assertEquals
 
 internal class ThrottledSocketTest : UplinkFixture() {
@@ -23,6 +25,25 @@ internal class ThrottledSocketTest : UplinkFixture() {
         }
 
         assertEquals("", getDecodeErrors(connection.saveFlv(directory)))
+    }
+
+    @Test
+    fun `the next connection limits its first data to the capacity that this one measured`() {
+        publishAt40Percent()
+        waitUntil("the capacity is measured") { 1000 in encoder.bitrateRequestsKbps }
+        val unansweringServer = startServer {
+            acceptPublish()
+            feedback = Feedback.NONE
+            readUntilClosed()
+        }
+        timeouts["acceptTimeoutMs"] = 900
+
+        connect(unansweringServer.endpoint)
+        waitForError()
+
+        val frames = unansweringServer.connections.single().getFrames(MessageType.VIDEO)
+        val bytesBeforeLastFrame = frames.dropLast(1).sumOf { it.payload.size.toLong() }
+        assertContains(0..getByteCount(bitrateKbps = 800, durationNs = 1000 * NS_PER_MS), bytesBeforeLastFrame)
     }
 
     @Test

@@ -45,6 +45,16 @@ internal class WatchdogTest : UplinkFixture() {
     }
 
     @Test
+    fun `a server that unpublishes the stream and still answers pings ends a live link`() {
+        goLiveBeforeFault {
+            sendStatus("onStatus", transactionId = 0, "status", "NetStream.Unpublish.Success")
+            readUntilClosed()
+        }
+
+        assertEquals("connectionLost", waitForError()["cause"])
+    }
+
+    @Test
     fun `the error dates the outage from the last progress, on the session clock`() {
         goLiveBeforeFault { discardInput() }
         val faultMonotonicMs = clock.monotonicMs

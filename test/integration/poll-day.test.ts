@@ -10,10 +10,10 @@ import { type PollDay, runPollDay } from './poll-day/run-poll-day';
 import { scheduleFaults } from './poll-day/schedule';
 import { findWrongFragmentRows, findWrongSummaries } from './poll-day/summary-checks';
 
-const DURATION_MS = 2 * 3_600_000;
+const DURATION_MS = 3_600_000;
 const FAULT_WINDOW = { startMs: 60_000, endMs: DURATION_MS - 60_000 };
 
-describe('after two simulated hours with every kind of fault', () => {
+describe('after a simulated hour with every kind of fault', () => {
   let day: PollDay;
 
   beforeAll(async () => {

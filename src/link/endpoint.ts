@@ -49,8 +49,13 @@ export function buildEndpoint(credentials: Credentials, plan: LinkPlan): Endpoin
 /** Authorities often issue the whole publish URL as well as the key, which then occurs in both. */
 function getRtmpNames({ path, query }: RtmpAddress, streamKey: string): RtmpNames {
   const pathAndQuery = path + query;
-  for (const streamName of [streamKey, streamKey + query]) {
-    const suffix = `/${streamName}`;
+  const candidates = [
+    { suffix: `/${streamKey}`, streamName: streamKey },
+    // A query, such as a signature, may be in only one of the two.
+    { suffix: `/${streamKey}${query}`, streamName: streamKey + query },
+    { suffix: `/${streamKey.split('?')[0]}`, streamName: streamKey },
+  ];
+  for (const { suffix, streamName } of candidates) {
     if (pathAndQuery.endsWith(suffix)) {
       return { app: pathAndQuery.slice(0, -suffix.length), streamName };
     }

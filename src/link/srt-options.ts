@@ -6,7 +6,7 @@ export interface SrtOptions {
   latencyMs: number;
 }
 
-export type SrtOptionError = 'srtMode' | 'srtPassphrase' | 'srtLatency';
+export type SrtOptionError = 'srtMode' | 'srtPlayback' | 'srtPassphrase' | 'srtLatency';
 
 /** Leaves time for several retransmissions on a cellular link, which libsrt's 120 ms does not. */
 const DEFAULT_LATENCY_MS = 1500;
@@ -32,8 +32,18 @@ const OPTION_NAMES = `
   .trim()
   .split(/\s+/);
 
-/** An `&` that no option name follows is part of a stream id or passphrase. */
-const OPTION_SEPARATOR = new RegExp(`&(?=(?:${OPTION_NAMES.join('|')})=|$)`, 'i');
+/**
+ * An `&` that no option name follows is part of a stream id or passphrase. A URL that was copied
+ * from the source of a web page or an e-mail has `&amp;`.
+ */
+const OPTION_SEPARATOR = new RegExp(`&(?:amp;)?(?=(?:${OPTION_NAMES.join('|')})=|$)`, 'i');
+
+const FREE_TEXT_OPTION = /^(streamid|srt_streamid|passphrase)=/i;
+
+/** A server accepts and acknowledges a caller with such an id, but publishes nothing that it sends. */
+export function isPlaybackStreamId(streamId: string): boolean {
+  return /^(read:|#!::(.*,)?m=request(,|$))/.test(streamId);
+}
 
 export function countUtf8Bytes(text: string): number {
   return new TextEncoder().encode(text).length;
@@ -54,13 +64,17 @@ export function parseSrtOptions(query: string): SrtOptions | { error: SrtOptionE
   if (latencyMs === null) return { error: 'srtLatency' };
 
   const rawStreamId = options.get('streamid') ?? options.get('srt_streamid');
-  return { streamId: rawStreamId ? decodeStreamId(rawStreamId) : null, passphrase, latencyMs };
+  const streamId = rawStreamId ? decodeStreamId(rawStreamId) : null;
+  if (streamId !== null && isPlaybackStreamId(streamId)) return { error: 'srtPlayback' };
+  return { streamId, passphrase, latencyMs };
 }
 
 function splitOptions(query: string): Map<string, string> {
   const options = new Map<string, string>();
   for (const option of query.split(OPTION_SEPARATOR)) {
-    const [, name, value] = /^(\w+)=(.+)$/.exec(option) ?? [];
+    // After any other value, an `&` starts an option that is not in `OPTION_NAMES`.
+    const pattern = FREE_TEXT_OPTION.test(option) ? /^(\w+)=(.+)/ : /^(\w+)=([^&]+)/;
+    const [, name, value] = pattern.exec(option) ?? [];
     if (name && value) options.set(name.toLowerCase(), value);
   }
   return options;

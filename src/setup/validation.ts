@@ -2,7 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { getLogin } from '../link/login';
 import { parseServerUrl, type ServerUrlError } from '../link/server-url';
-import { countUtf8Bytes } from '../link/srt-options';
+import { countUtf8Bytes, isPlaybackStreamId } from '../link/srt-options';
 import { buildSrtStreamId, MAX_STREAM_ID_BYTES } from '../link/srt-stream-id';
 import { normalizeName } from './normalization';
 import type { CredentialsInput, SetupInput } from './types';
@@ -12,6 +12,7 @@ export type SetupErrorCode =
   | 'required'
   | 'tooLong'
   | 'invalidCharacter'
+  | 'keyIsUrl'
   | 'srtStreamIdTooLong'
   | 'nameTooLong'
   | 'numberFormat'
@@ -23,7 +24,7 @@ export type FieldErrors = Partial<Record<keyof SetupInput, SetupErrorCode | null
 /** In grapheme clusters. */
 export const MAX_NAME_CHARACTERS = 40;
 /** In UTF-16 code units. Leaves room for a signed token in a URL or key. */
-export const MAX_FIELD_LENGTH = 2000;
+const MAX_FIELD_LENGTH = 2000;
 
 /** Counts what a reader sees as one character, such as a consonant with its vowel sign, once. */
 export function countNameCharacters(text: string): number {
@@ -51,7 +52,7 @@ export function findCredentialsErrors(
   const emptyError = required ? 'required' : null;
   return {
     serverUrl: serverUrl ? (findTextError(serverUrl) ?? findUrlError(serverUrl)) : emptyError,
-    streamKey: streamKey ? (findTextError(streamKey) ?? findStreamIdError(input)) : emptyError,
+    streamKey: streamKey ? (findTextError(streamKey) ?? findKeyError(input)) : emptyError,
     username: findTextError(input.username),
     password: findTextError(input.password),
   };
@@ -68,10 +69,13 @@ function findUrlError(serverUrl: string): SetupErrorCode | null {
   return 'error' in address ? address.error : null;
 }
 
-function findStreamIdError(input: CredentialsInput): SetupErrorCode | null {
+function findKeyError(input: CredentialsInput): SetupErrorCode | null {
+  // A server without key checks would accept it as a stream name that nobody watches.
+  if (/^(rtmps?|srt):\/\//i.test(input.streamKey)) return 'keyIsUrl';
   const address = parseServerUrl(input.serverUrl);
   if ('error' in address || address.protocol !== 'srt') return null;
   const streamId = buildSrtStreamId(address, input.streamKey, getLogin(input, address));
+  if (isPlaybackStreamId(streamId)) return 'srtPlayback';
   return countUtf8Bytes(streamId) > MAX_STREAM_ID_BYTES ? 'srtStreamIdTooLong' : null;
 }
 

@@ -10,8 +10,10 @@ const errors: Record<SetupErrorCode, string> = {
   urlPort: 'The port after the colon must be a number from 1 to 65535.',
   srtPortMissing: 'An srt:// URL needs a port, as in srt://server:9000.',
   srtMode: 'This URL is for the server’s side. Ask your authority for one with mode=caller.',
+  srtPlayback: 'This is for watching the stream. Ask your authority for the one for sending it.',
   srtPassphrase: 'The passphrase in the URL must have 10 to 80 characters.',
   srtLatency: 'The latency in the URL must be a whole number, and no more than 20 seconds.',
+  keyIsUrl: 'This is a URL. Put it in Server URL, and only the key here.',
   srtStreamIdTooLong:
     'The stream key and login together are too long for SRT. Check what was pasted.',
   nameTooLong: 'This has {{characterCount}} characters. Shorten it to {{maxCharacters}} or fewer.',

@@ -22,10 +22,19 @@ test.each([
   ['rtmp://ingest.example/live/abc/', 'abc', 'live', 'abc'],
   ['rtmp://ingest.example/live/abc?sign=1', 'abc', 'live', 'abc?sign=1'],
   ['rtmp://ingest.example/live/abc?sign=1', 'abc?sign=1', 'live', 'abc?sign=1'],
+  ['rtmp://ingest.example/live/abc', 'abc?sign=1', 'live', 'abc?sign=1'],
+  ['rtmp://ingest.example/live2?backup=1', 'abc', 'live2?backup=1', 'abc'],
+  ['rtmp://ingest.example/live2?backup=1/abc', 'abc', 'live2?backup=1', 'abc'],
   ['rtmp://ingest.example/live/xabc', 'abc', 'live/xabc', 'abc'],
   ['rtmp://ingest.example/live', 'live', 'live', 'live'],
 ])('%s with the key %s publishes to %s as %s', (serverUrl, streamKey, app, streamName) => {
   expect(buildTypedEndpoint({ serverUrl, streamKey })).toMatchObject({ app, streamName });
+});
+
+test('a whole URL pasted as the key is refused', () => {
+  expect(() => buildTypedEndpoint({ streamKey: 'RTMP://ingest.example/live/abc' })).toThrow(
+    'keyIsUrl',
+  );
 });
 
 test('a login inside the URL is decoded and kept out of tcUrl', () => {

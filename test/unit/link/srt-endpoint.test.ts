@@ -30,6 +30,22 @@ test('the login goes into the stream id', () => {
   });
 });
 
+test.each([
+  ['publish:a', 'publish:a:booth:s3cret'],
+  ['#!::r=a,m=publish', '#!::r=a,m=publish,u=booth,s=s3cret'],
+  ['publish:a:u:p', 'publish:a:u:p'],
+  ['#!::u=admin,r=a,m=publish', '#!::u=admin,r=a,m=publish'],
+  ['LiveApp/abc', 'LiveApp/abc'],
+])('with a login, streamid=%s is sent as %s', (typedStreamId, streamId) => {
+  const serverUrl = `${SRT_URL}?streamid=${typedStreamId}&pkt_size=1316`;
+  expect(buildTypedEndpoint({ serverUrl, ...LOGIN })).toMatchObject({ streamId });
+});
+
+test('a playback stream id is refused as the key too', () => {
+  const input = { serverUrl: SRT_URL, streamKey: '#!::r=live/booth,m=request' };
+  expect(() => buildTypedEndpoint(input)).toThrow('srtPlayback');
+});
+
 test('a password with a comma selects the colon-separated syntax', () => {
   expect(buildTypedEndpoint({ serverUrl: SRT_URL, ...LOGIN, password: 'a,b' })).toMatchObject({
     streamId: 'publish:booth-key:booth:a,b',
@@ -49,9 +65,18 @@ test.each([
   ['?latency=8000', 8000],
   ['?latency=120000', 120],
   ['?latency=2000000', 2000],
+  ['?mode=caller&poll-timeout=100&latency=300&localport=7001', 300],
   ['?latency=120&peerlatency=900', 900],
 ])('the query "%s" gives a latency of %d ms', (query, latencyMs) => {
   expect(buildTypedEndpoint({ serverUrl: SRT_URL + query })).toMatchObject({ latencyMs });
+});
+
+test('`&amp;` from an HTML page does not put the passphrase into the clear-text stream id', () => {
+  const serverUrl = `${SRT_URL}?streamid=publish:a&amp;passphrase=correct-horse`;
+  expect(buildTypedEndpoint({ serverUrl })).toMatchObject({
+    streamId: 'publish:a',
+    passphrase: 'correct-horse',
+  });
 });
 
 test.each([

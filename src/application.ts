@@ -3,7 +3,7 @@ import type { i18n } from 'i18next';
 import { migrateDatabase } from './database/migrate-database';
 import { createHandOverController } from './hand-over/hand-over-controller';
 import type { HandOverController } from './hand-over/types';
-import { createI18n } from './i18n/create-i18n';
+import { createI18n, selectLanguage } from './i18n/create-i18n';
 import { createPermissionsController } from './permissions/permissions-controller';
 import type { PermissionsController } from './permissions/types';
 import { FragmentCatalog } from './recordings/fragment-catalog';
@@ -33,6 +33,12 @@ export interface Application {
 export async function createApplication(services: Services): Promise<Application> {
   await migrateDatabase(services.database);
   const i18n = createI18n(services.getLanguageTags());
+  // Android keeps the process when the user changes the language.
+  services.device.addListener('foregrounded', () => {
+    const language = selectLanguage(services.getLanguageTags());
+    if (language !== i18n.language) void i18n.changeLanguage(language);
+  });
+
   const catalog = new FragmentCatalog(services);
   const [permissions, setup] = await Promise.all([
     createPermissionsController(services),

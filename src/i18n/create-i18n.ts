@@ -12,17 +12,20 @@ declare module 'i18next' {
   }
 }
 
-/** Returns a ready instance in the first supported language of `languageTags`, or in English. */
-export function createI18n(languageTags: string[]): i18n {
-  const resources = { en: { translation: en }, hi: { translation: hi } };
-  const language = languageTags
-    .map((tag) => tag.replace(/-.*/, ''))
-    .find((languageCode) => languageCode in resources);
+const resources = { en: { translation: en }, hi: { translation: hi } };
 
+/** The first supported language of `languageTags`, or English. */
+export function selectLanguage(languageTags: string[]): string {
+  const languageCodes = languageTags.map((tag) => tag.replace(/-.*/, ''));
+  return languageCodes.find((languageCode) => languageCode in resources) ?? 'en';
+}
+
+/** Returns an instance that is ready for use. */
+export function createI18n(languageTags: string[]): i18n {
   const instance = createInstance();
   void instance.init({
     resources,
-    lng: language ?? 'en',
+    lng: selectLanguage(languageTags),
     fallbackLng: 'en',
     initAsync: false,
     showSupportNotice: false,

@@ -63,6 +63,13 @@ describe('Permissions gate', () => {
     await launchFreshInstall({}, 'hi-IN');
     expect(screen.getByRole('heading', { name: 'अनुमतियाँ' })).toBeVisible();
   });
+
+  test('changes language when the operator returns from the language settings', async () => {
+    const app = await launchFreshInstall();
+    app.services.getLanguageTags = () => ['hi-IN'];
+    await runAndRender(() => app.device.emitEvent('foregrounded', {}));
+    expect(screen.getByRole('heading', { name: 'अनुमतियाँ' })).toBeVisible();
+  });
 });
 
 describe('Home', () => {

@@ -105,6 +105,13 @@ describe('alerts and notices', () => {
     expect(screen.queryByText(/Still/)).toBeNull();
   });
 
+  test('LIVE is not shown while the connection carries neither picture nor sound', async () => {
+    const app = await renderScreens(await startLiveSession());
+    await runAndRender(() => app.engine.updateStatus({ videoActive: false, audioActive: false }));
+    expect(screen.queryByText('LIVE')).toBeNull();
+    expect(screen.getByText('NOT LIVE')).toBeVisible();
+  });
+
   test('removing the SD card shows a notice', async () => {
     const app = await startLiveSession({ storageTarget: 'sd' }, ({ device }) =>
       device.changeVolumes([INTERNAL_VOLUME, SD_VOLUME]),

@@ -112,3 +112,13 @@ describe('Delete', () => {
     expect(screen.getByText('The fragment was not deleted.')).toBeOnTheScreen();
   });
 });
+
+test('a file that was deleted outside the app is marked and cannot be played', async () => {
+  const previous = await recordFragments(1);
+  previous.engine.files.delete(FIRST_PATH);
+  const app = await relaunchAfterKill(previous);
+  await app.recordings.waitUntilIdle();
+  await renderScreens(app, '/recordings');
+  expect(screen.getByText('file not found')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Play 07:00:00' })).toBeDisabled();
+});

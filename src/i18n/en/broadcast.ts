@@ -1,6 +1,7 @@
 export const broadcast = {
   badge: {
     live: 'LIVE',
+    notLive: 'NOT LIVE',
     connecting: 'CONNECTING',
     reconnecting: 'RECONNECTING',
     streamOff: 'STREAM OFF',

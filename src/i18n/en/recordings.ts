@@ -13,6 +13,7 @@ export const recordings = {
     recovered: 'recovered',
     damaged: 'damaged',
     absent: 'SD card absent',
+    missing: 'file not found',
   },
   play: 'Play {{time}}',
   share: 'Share {{time}}',

@@ -3,6 +3,7 @@ import type { en } from '../en';
 export const broadcast: typeof en.broadcast = {
   badge: {
     live: 'लाइव',
+    notLive: 'लाइव नहीं',
     connecting: 'जुड़ रहा है',
     reconnecting: 'फिर जुड़ रहा है',
     streamOff: 'स्ट्रीम बंद',

@@ -11,7 +11,11 @@ export function ConnectionBadge(): ReactNode {
   const { t } = useTranslation();
   const state = useSessionStatus((status) => status.state);
   const outage = useSessionStatus((status) => status.outage);
+  const nothingCaptured = useSessionStatus((status) => status.alerts.includes('nothingCaptured'));
 
+  // A server keeps the connection open although neither picture nor sound arrives.
+  if (state === 'live' && nothingCaptured)
+    return <Badge tone="neutral" label={t('broadcast.badge.notLive')} />;
   if (state === 'live')
     return <Badge large tone="danger" icon={Radio} label={t('broadcast.badge.live')} />;
   if (state === 'reconnecting' && outage) return <ReconnectingBadge {...outage} />;

@@ -24,7 +24,7 @@ interface FragmentRowProps {
 export function FragmentRow({ fragment, selected, onDelete }: FragmentRowProps): ReactNode {
   const { t } = useTranslation();
   const { recordings } = useApplication();
-  const { id, status, absent } = fragment;
+  const { id, status, absent, missing } = fragment;
   const time = formatTimeOfDay(fragment.startedAt);
 
   function playFragment(): void {
@@ -49,6 +49,7 @@ export function FragmentRow({ fragment, selected, onDelete }: FragmentRowProps):
             <StatusLabel tone={STATUS_TONES[status]} label={t(`recordings.marker.${status}`)} />
           )}
           {absent && <StatusLabel tone="neutral" label={t('recordings.marker.absent')} />}
+          {missing && <StatusLabel tone="danger" label={t('recordings.marker.missing')} />}
         </View>
         <Text variant="caption" color={colors.textMuted}>
           {getFileName(fragment.path)} · {t(`common.storage.${fragment.storageTarget}`)}
@@ -57,13 +58,13 @@ export function FragmentRow({ fragment, selected, onDelete }: FragmentRowProps):
       <IconButton
         icon={Play}
         accessibleName={t('recordings.play', { time })}
-        disabled={absent || status === 'damaged'}
+        disabled={absent || missing || status === 'damaged'}
         onPress={playFragment}
       />
       <IconButton
         icon={Share2}
         accessibleName={t('recordings.share', { time })}
-        disabled={absent}
+        disabled={absent || missing}
         onPress={shareFragment}
       />
       <IconButton

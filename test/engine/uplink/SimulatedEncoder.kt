@@ -60,7 +60,11 @@ internal class SimulatedEncoder(
     private fun encodeVideoFrame(): VideoFrame {
         val isKeyFrame = indexInGop == 0
         indexInGop = (indexInGop + 1) % GOP_LENGTH
-        if (kind == SourceKind.ENCODER || (kind == SourceKind.FILE_WITH_RENDITIONS && isKeyFrame)) appliedKbps = bitrateKbps
+        if (kind == SourceKind.ENCODER ||
+            (kind == SourceKind.FILE_WITH_RENDITIONS && isKeyFrame)
+        ) {
+            appliedKbps = bitrateKbps
+        }
         val gopBytes = getByteCount(appliedKbps, GOP_LENGTH * VIDEO_INTERVAL_US * 1000) * outputRatio
         val share = if (isKeyFrame) keyFrameShare else (1 - keyFrameShare) / (GOP_LENGTH - 1)
         val size = (gopBytes * share * random.nextInt(7, 14) / 10).toInt()

@@ -5,7 +5,11 @@ import webcast.engine.media.AudioFrame
 import webcast.engine.media.VideoFrame
 
 /** Runs the real [SendScheduler] between a simulated encoder and link, in simulated time. The target is 2000 kbps. */
-internal class Simulation(val link: SimulatedLink, val encoder: SimulatedEncoder = SimulatedEncoder(), private val connectAtMs: Long = 0) {
+internal class Simulation(
+    val link: SimulatedLink,
+    val encoder: SimulatedEncoder = SimulatedEncoder(),
+    private val connectAtMs: Long = 0,
+) {
     private val gopCache = GopCache()
     private val scheduler = SendScheduler(gopCache, StreamLimits(Parameters(STREAM_LIMITS)), encoder)
     private var nowNs = 0L
@@ -31,14 +35,19 @@ internal class Simulation(val link: SimulatedLink, val encoder: SimulatedEncoder
     fun takeCongestionFlag() = scheduler.takeCongestionFlag(nowNs)
 
     /** The oldest that the server's newest picture has been. */
-    fun getMaxPictureAgeMs() = videoArrivals.zipWithNext { previous, next -> next.timeNs / NS_PER_MS - previous.frame.timestampUs / 1000 }.max()
+    fun getMaxPictureAgeMs() = videoArrivals.zipWithNext { previous, next ->
+        next.timeNs / NS_PER_MS -
+            previous.frame.timestampUs / 1000
+    }.max()
 
     fun getMaxAudioDelayMs() = audioArrivals.maxOf { it.timeNs / NS_PER_MS - it.frame.timestampUs / 1000 }
 
     fun getVideoShare() = videoArrivals.size.toDouble() * SimulatedEncoder.VIDEO_INTERVAL_US * 1000 / nowNs
 
     /** The first frame after each run of dropped video. */
-    fun getVideoResumptions() = findFramesAfterGaps(videoArrivals, SimulatedEncoder.VIDEO_INTERVAL_US).map { it as VideoFrame }
+    fun getVideoResumptions() = findFramesAfterGaps(videoArrivals, SimulatedEncoder.VIDEO_INTERVAL_US).map {
+        it as VideoFrame
+    }
 
     fun countAudioGaps() = findFramesAfterGaps(audioArrivals, SimulatedEncoder.AUDIO_INTERVAL_US).size
 

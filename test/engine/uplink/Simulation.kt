@@ -9,9 +9,11 @@ internal class Simulation(
     val link: SimulatedLink,
     val encoder: SimulatedEncoder = SimulatedEncoder(),
     private val connectAtMs: Long = 0,
+    initialCapacityKbps: Int = CLEAN_LINK_KBPS,
 ) {
     private val gopCache = GopCache()
-    private val scheduler = SendScheduler(gopCache, StreamLimits(Parameters(STREAM_LIMITS)), encoder)
+    private val limits = StreamLimits(Parameters(STREAM_LIMITS))
+    private val scheduler = SendScheduler(gopCache, limits, encoder, initialCapacityKbps)
     private var nowNs = 0L
     private var isStarted = false
 

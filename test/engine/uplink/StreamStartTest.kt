@@ -69,6 +69,13 @@ class StreamStartTest {
         assertNull(assertNotNull(startStream(nowMs = 31_000)).audio)
     }
 
+    @Test
+    fun `a stream does not start with audio that stopped just before its key frame`() {
+        cacheFrames(clip.createFrames(durationMs = 4500).filter { it is VideoFrame || it.timestampUs < 3_900_000 })
+
+        assertNull(startStream(nowMs = 4500))
+    }
+
     private fun cacheFrames(frames: List<Frame>) {
         for (frame in frames) gopCache.addFrame(QueuedFrame(frame, arrivalNs = frame.timestampUs * 1000))
     }

@@ -41,6 +41,15 @@ class WeakLinkTest {
     }
 
     @Test
+    fun `a connection that starts from a dying link's capacity is at the full rate within 30 s`() {
+        val link = SimulatedLink(capacityKbps = 3000, roundTripMs = 600)
+
+        val simulation = Simulation(link, connectAtMs = 1900, initialCapacityKbps = 30).runFor(durationSec = 30)
+
+        assertEquals(2000, simulation.encoder.bitrateKbps)
+    }
+
+    @Test
     fun `on a link too slow even for the sound, the delay stays bounded`() {
         val simulation = Simulation(SimulatedLink(capacityKbps = 100)).runFor(durationSec = 600)
 

@@ -2,7 +2,6 @@ package webcast.engine.media
 
 import net.jqwik.api.ForAll
 import net.jqwik.api.Property
-import net.jqwik.api.constraints.ByteRange
 import okio.ByteString.Companion.decodeHex
 import webcast.support.TestClip
 import kotlin.test.Test
@@ -57,12 +56,8 @@ class AnnexBParserTest {
     }
 
     @Property(seed = "1")
-    fun `leaves no start code inside a NAL unit`(
-        @ForAll bytes: List<
-            @ByteRange(min = 0, max = 5)
-            Byte,
-            >,
-    ) {
+    fun `leaves no start code inside a NAL unit`(@ForAll values: List<Int>) {
+        val bytes = values.map { it.mod(6).toByte() }
         val unit = createConfiguredParser().parseBuffer(keyFrame.toAnnexB() + bytes.toByteArray())!!
         assertTrue(splitLengthPrefixed(unit.data).all { it.size > 0 && it.indexOf("000001".decodeHex()) == -1 })
     }

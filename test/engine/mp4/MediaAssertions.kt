@@ -4,6 +4,7 @@ import okio.ByteString.Companion.toByteString
 import webcast.engine.media.AudioFrame
 import webcast.engine.media.Frame
 import webcast.engine.media.VideoFrame
+import webcast.engine.media.encodeSilentFrame
 import webcast.support.ProbedPacket
 import webcast.support.TestClip
 import webcast.support.getDecodeErrors

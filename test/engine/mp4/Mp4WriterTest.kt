@@ -8,6 +8,7 @@ import webcast.engine.media.AudioFormat
 import webcast.engine.media.AudioFrame
 import webcast.engine.media.Frame
 import webcast.engine.media.VideoFrame
+import webcast.engine.media.encodeSilentFrame
 import webcast.support.TestClip
 import webcast.support.hashPictures
 import webcast.support.readDurationSec

@@ -8,6 +8,10 @@ export function hasRequiredPermissions(statuses: PermissionStatuses): boolean {
   return statuses.camera === 'granted' && statuses.microphone === 'granted';
 }
 
+export function hasAllPermissions(statuses: PermissionStatuses): boolean {
+  return Object.values(statuses).every((status) => status === 'granted');
+}
+
 export async function createPermissionsController({
   permissions,
   device,

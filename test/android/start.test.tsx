@@ -7,7 +7,7 @@ import {
   setUpApplication,
   startLiveSession,
 } from '../support/fake-application';
-import { createFakeServices } from '../support/fake-services';
+import { createFakeServices, INTERNAL_VOLUME } from '../support/fake-services';
 import { pressButton, renderScreens, runAndRender } from './support/render-screens';
 
 async function launchFreshInstall(permissionStatuses = {}, languageTag = 'en-IN') {
@@ -21,6 +21,10 @@ async function launchAfterCrash() {
   const app = await startLiveSession();
   await app.advanceTime(10_000);
   return renderScreens(await relaunchAfterKill(app));
+}
+
+function denyDoNotDisturb({ permissionStatuses }) {
+  permissionStatuses.doNotDisturb = 'denied';
 }
 
 describe('Permissions gate', () => {
@@ -57,6 +61,36 @@ describe('Permissions gate', () => {
     app.services.permissionStatuses.microphone = 'denied';
     await runAndRender(() => app.permissions.refreshStatuses());
     expect(screen.getByRole('button', { name: 'Grant Microphone' })).toBeVisible();
+  });
+
+  test('appears at a later launch while an optional permission is missing', async () => {
+    await renderScreens(await setUpApplication({}, denyDoNotDisturb));
+    expect(screen.getByRole('heading', { name: 'Permissions' })).toBeVisible();
+  });
+
+  test('does not hide Resume for an optional permission', async () => {
+    await renderScreens(await relaunchAfterKill(await startLiveSession({}, denyDoNotDisturb)));
+    expect(screen.getByRole('button', { name: 'Resume broadcast' })).toBeVisible();
+  });
+
+  test('leads to Resume after a crash that ended a one-time permission', async () => {
+    const killed = await startLiveSession();
+    killed.services.permissionStatuses.camera = 'denied';
+    await renderScreens(await relaunchAfterKill(killed));
+    await pressButton('Grant Camera');
+    await pressButton('Continue');
+    expect(screen.getByRole('button', { name: 'Resume broadcast' })).toBeVisible();
+  });
+
+  test('leads to footage that is on the phone before Setup is saved', async () => {
+    const services = await createFakeServices();
+    const path = `${INTERNAL_VOLUME.publicDirectory}/2026-04-22/07/AC1_PS2_20260422-070000.mp4`;
+    services.engine.files.set(path, { sizeBytes: 1000, durationMs: 4000, finalized: true });
+    const app = await launchApplication(services);
+    await app.recordings.waitUntilIdle();
+    await renderScreens(app);
+    await pressButton('Recordings');
+    expect(screen.getByTestId('fragment-row')).toBeVisible();
   });
 
   test('is in Hindi on a Hindi phone', async () => {

@@ -1,18 +1,22 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { hasRequiredPermissions } from '../../permissions/permissions-controller';
+import {
+  hasAllPermissions,
+  hasRequiredPermissions,
+} from '../../permissions/permissions-controller';
 import type { PermissionName } from '../../permissions/types';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
-import { ArrowRight } from '../../ui/icons';
+import { ArrowRight, Film } from '../../ui/icons';
 import { Page } from '../../ui/page';
 import { Text } from '../../ui/text';
 import { colors } from '../../ui/theme';
-import { useApplication } from '../application-context';
+import { useApplication, useRecordingsRevision } from '../application-context';
 import { PermissionRow } from './permission-row';
 
 const PERMISSION_NAMES: PermissionName[] = [
@@ -26,21 +30,34 @@ const PERMISSION_NAMES: PermissionName[] = [
 
 export function PermissionsScreen({ onContinue }: { onContinue(): void }): ReactNode {
   const { t } = useTranslation();
-  const statuses = useStore(useApplication().permissions.store);
+  const { permissions, recordings } = useApplication();
+  const statuses = useStore(permissions.store);
   const permitted = hasRequiredPermissions(statuses);
-  const allGranted = PERMISSION_NAMES.every((name) => statuses[name] === 'granted');
+  const allGranted = hasAllPermissions(statuses);
+  // Footage outlives the app's data, so it must be reachable before Setup is saved.
+  useRecordingsRevision();
+  const hasFootage = recordings.listDates().length > 0;
 
   return (
     <Page
       title={t('permissions.title')}
       actions={
-        <Button
-          variant="primary"
-          icon={ArrowRight}
-          label={t('permissions.continue')}
-          disabled={!permitted}
-          onPress={onContinue}
-        />
+        <>
+          {permitted && hasFootage && (
+            <Button
+              icon={Film}
+              label={t('recordings.title')}
+              onPress={() => router.navigate('/recordings')}
+            />
+          )}
+          <Button
+            variant="primary"
+            icon={ArrowRight}
+            label={t('permissions.continue')}
+            disabled={!permitted}
+            onPress={onContinue}
+          />
+        </>
       }
     >
       <Columns

@@ -1,9 +1,9 @@
 import { type Application, createApplication } from '../../src/application';
 import { openDatabase } from '../database/open-database';
 import { ROUTES } from '../server/routes';
-import { connectEngine, restartProcess } from './app-process';
+import { connectEngine } from './app-process';
 import { Capture } from './capture/capture';
-import { createDevice } from './device';
+import { createDevice, deviceEvents } from './device';
 import { createPermissionService } from './permissions';
 import { createSecretStore } from './secret-store';
 import { fetchConfig, openRemoteFile } from './server-client';
@@ -22,7 +22,7 @@ export async function launchApplication(): Promise<Application> {
   const capture = new Capture(host);
   const systemApps = createSystemApps(host, storageDirectory);
   void runSessionClock(host, capture);
-  watchWorld(['languageTag'], restartProcess);
+  watchWorld(['languageTag'], () => deviceEvents.emitEvent('foregrounded', {}));
 
   return createApplication({
     engine: host,

@@ -13,7 +13,10 @@ interface Alarm {
   resolve(): void;
 }
 
-/** Runs the session clock, and the camera with it, at `speed` times real time during capture. */
+/**
+ * Runs the session clock at `speed` times real time during capture. It steps once per picture, and
+ * each step delivers the audio up to that picture too.
+ */
 export class ClockDriver {
   private alarms: Alarm[] = [];
   private monotonicMs = 0;
@@ -60,8 +63,8 @@ export class ClockDriver {
     this.host.advanceClock(this.monotonicMs);
     this.resolveDueAlarms();
 
-    const nextFrameDelayMs = (this.camera.getNextFrameMs() - this.monotonicMs) / speed;
-    const delayMs = Math.ceil(Math.min(nextFrameDelayMs, MAX_INTERVAL_MS));
+    const nextPictureDelayMs = (this.camera.getNextPictureMs() - this.monotonicMs) / speed;
+    const delayMs = Math.ceil(Math.min(nextPictureDelayMs, MAX_INTERVAL_MS));
     this.timer = setTimeout(() => this.stepClock(), delayMs);
   }
 

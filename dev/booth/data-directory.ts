@@ -15,6 +15,7 @@ import { connect, createServer } from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 
+import { copyReadableTables, isDatabaseCorrupt } from '../../src/database/corruption';
 import type { Database } from '../../src/services';
 import { openDatabase } from '../database/open-database';
 
@@ -32,8 +33,7 @@ export async function openDataDirectory(requestedPath: string): Promise<DataDire
   const databasePath = path.join(directory, 'webcast.db');
   let released = false;
 
-  const savedBytes = existsSync(databasePath) ? readFileSync(databasePath) : null;
-  const database = await openDatabase(savedBytes, (bytes) => {
+  const database = await openStoredDatabase(databasePath, (bytes) => {
     if (released) return;
     writeFileSync(`${databasePath}.tmp`, bytes);
     renameSync(`${databasePath}.tmp`, databasePath);
@@ -47,6 +47,21 @@ export async function openDataDirectory(requestedPath: string): Promise<DataDire
       releaseLock();
     },
   };
+}
+
+/** As on the phone, a corrupt database is kept under another name, and its readable tables copied. */
+async function openStoredDatabase(
+  databasePath: string,
+  saveBytes: (bytes: Uint8Array) => void,
+): Promise<Database> {
+  const savedBytes = existsSync(databasePath) ? readFileSync(databasePath) : null;
+  const savedDatabase = await openDatabase(savedBytes);
+  if (!isDatabaseCorrupt(savedDatabase)) return openDatabase(savedBytes, saveBytes);
+
+  renameSync(databasePath, `${databasePath}.corrupt-${Date.now()}`);
+  const database = await openDatabase(null, saveBytes);
+  await copyReadableTables(savedDatabase, database);
+  return database;
 }
 
 function createWritableDirectory(directory: string): string {

@@ -63,19 +63,25 @@ export class FileCamera {
     this.cursors = [];
   }
 
-  /** The monotonic time of the next frame, or infinity while capture is stopped. */
-  getNextFrameMs(): number {
-    return Math.min(...this.cursors.map((cursor) => this.getTimestampUs(cursor))) / 1000;
+  /** The monotonic time of the next picture, or infinity while capture is stopped. */
+  getNextPictureMs(): number {
+    return this.getNextFrameMs(this.cursors.filter((cursor) => cursor.track === 'video'));
   }
 
   /** Writes, in time order, every frame that is due before `monotonicMs`. */
   writeFramesBefore(monotonicMs: number): void {
-    for (let dueMs = this.getNextFrameMs(); dueMs < monotonicMs; dueMs = this.getNextFrameMs()) {
+    let dueMs = this.getNextFrameMs(this.cursors);
+    while (dueMs < monotonicMs) {
       this.host.advanceClock(dueMs);
       for (const cursor of this.cursors) {
         if (this.getTimestampUs(cursor) / 1000 === dueMs) this.writeFrame(cursor);
       }
+      dueMs = this.getNextFrameMs(this.cursors);
     }
+  }
+
+  private getNextFrameMs(cursors: Cursor[]): number {
+    return Math.min(...cursors.map((cursor) => this.getTimestampUs(cursor))) / 1000;
   }
 
   private requestClip(shareOfTarget: number): void {

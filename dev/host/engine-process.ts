@@ -1,4 +1,5 @@
 import { type ChildProcessByStdio, spawn } from 'node:child_process';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable, Writable } from 'node:stream';
 
@@ -10,8 +11,24 @@ export interface EngineProcess {
   sendMessage(message: Uint8Array): void;
 }
 
-/** A heap that a cheap phone can spare, and no compiler or collector threads that a phone lacks. */
-const JVM_OPTIONS = ['-Xmx64m', '-XX:+UseSerialGC', '-XX:TieredStopAtLevel=1', '-XX:-UsePerfData'];
+const JVM_OPTIONS = [
+  // A heap that a cheap phone can spare.
+  '-Xmx64m',
+  '-XX:+UseSerialGC',
+  '-XX:-UsePerfData',
+  // Most of the engine runs ten times a second, so by default it would stay interpreted for minutes.
+  '-XX:CompileThresholdScaling=0.02',
+  // The C2 compiler costs more CPU than the engine does for a session's first minutes. Only
+  // cryptography gets it, because only C2 uses the processor's AES and SHA instructions.
+  '-XX:+UnlockDiagnosticVMOptions',
+  `-XX:CompilerDirectivesFile=${path.join(__dirname, 'compiler-directives.json')}`,
+  // Standard output carries the protocol.
+  '-XX:-DisplayVMOutput',
+  '-Xlog:disable',
+  // Every wake-up starts with a cold TLB. Only Linux has this option.
+  '-XX:+IgnoreUnrecognizedVMOptions',
+  '-XX:+UseTransparentHugePages',
+];
 
 /** Starts the built engine. `caPath` names a PEM file of extra trusted certificates. */
 export function startEngineProcess(onLine: (line: string) => void, caPath?: string): EngineProcess {

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -51,6 +52,14 @@ test('only the first start after SIGKILL has a fragment to recover', async () =>
   const second = await fixture.startBooth({ seconds: 0 }).exit;
   expect(first).toMatchObject({ exitCode: 0, events: [{ event: 'recovered', count: 1 }] });
   expect(second).toMatchObject({ exitCode: 0, events: [{ event: 'recovered', count: 0 }] });
+});
+
+test('a fragment is recovered although the database is corrupt', async () => {
+  await recordAndKill();
+  writeFileSync(path.join(fixture.dataDirectory, 'webcast.db'), 'not a database');
+
+  const result = await fixture.startBooth({ seconds: 0 }).exit;
+  expect(result).toMatchObject({ exitCode: 0, events: [{ event: 'recovered', count: 1 }] });
 });
 
 test('Ctrl-C closes the fragment and prints the summary', async () => {

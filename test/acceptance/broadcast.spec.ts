@@ -36,7 +36,7 @@ test('The picture at the server returns after the server was frozen', async ({ a
 });
 
 test('A broadcast over SRT reaches the server', async ({ app, devPage, ingest }) => {
-  test.skip(ingest.details.srtUrl === null, 'The installed FFmpeg was built without SRT.');
+  expect(ingest.details.srtUrl, 'FFmpeg must be built with SRT').not.toBeNull();
   await app.completeSetup({ 'Server URL': ingest.details.srtUrl! });
 
   await app.startBroadcast();

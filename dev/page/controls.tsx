@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { useWorld, type World } from '../phone/world';
+import { useSwitches, type Switches } from '../phone/switches';
 
 type BooleanField = {
-  [Field in keyof World]: World[Field] extends boolean ? Field : never;
-}[keyof World];
+  [Field in keyof Switches]: Switches[Field] extends boolean ? Field : never;
+}[keyof Switches];
 
 /** The values of a list, by their labels. */
 type Options<Value> = Record<string, Value>;
@@ -42,25 +42,25 @@ export function Select<Value>({ label, options, value, onChange }: SelectProps<V
   );
 }
 
-export function WorldSelect<Field extends keyof World>(props: {
+export function SelectSwitch<Field extends keyof Switches>(props: {
   label: string;
   field: Field;
-  options: Options<World[Field]>;
+  options: Options<Switches[Field]>;
 }): ReactNode {
   const { label, field, options } = props;
-  const value = useWorld((world) => world[field]);
+  const value = useSwitches((switches) => switches[field]);
   return (
     <Select
       label={label}
       options={options}
       value={value}
-      onChange={(newValue) => useWorld.setState({ [field]: newValue })}
+      onChange={(newValue) => useSwitches.setState({ [field]: newValue })}
     />
   );
 }
 
-export function WorldSwitch({ label, field }: { label: string; field: BooleanField }): ReactNode {
-  const checked = useWorld((world) => world[field]);
+export function ToggleSwitch({ label, field }: { label: string; field: BooleanField }): ReactNode {
+  const checked = useSwitches((switches) => switches[field]);
   return (
     <label className="row">
       {label}
@@ -68,7 +68,7 @@ export function WorldSwitch({ label, field }: { label: string; field: BooleanFie
         type="checkbox"
         role="switch"
         checked={checked}
-        onChange={(event) => useWorld.setState({ [field]: event.target.checked })}
+        onChange={(event) => useSwitches.setState({ [field]: event.target.checked })}
       />
     </label>
   );

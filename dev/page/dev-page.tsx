@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { PhonePanel } from './phone-panel';
 import { ServerPanel } from './server-panel';
-import { WorldPanel } from './world-panel';
+import { SwitchesPanel } from './switches-panel';
 
 export function DevPage(): ReactNode {
   return (
@@ -20,7 +20,7 @@ export function DevPage(): ReactNode {
         </header>
         <PhonePanel />
         <ServerPanel />
-        <WorldPanel />
+        <SwitchesPanel />
       </main>
     </div>
   );

@@ -148,7 +148,7 @@
   user-select: all;
 }
 
-.world {
+.switches {
   width: 100%;
 }
 

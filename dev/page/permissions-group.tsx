@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { PermissionName } from '../../src/permissions/types';
-import { createPermissionStatuses, setPermissionStatus, useWorld } from '../phone/world';
+import { createPermissionStatuses, setPermissionStatus, useSwitches } from '../phone/switches';
 import { Group, Select } from './controls';
 
 const STATUSES = { Granted: 'granted', Denied: 'denied', Blocked: 'blocked' } as const;
@@ -16,7 +16,7 @@ const PERMISSIONS_BY_LABEL: Record<string, PermissionName> = {
 };
 
 export function PermissionsGroup(): ReactNode {
-  const permissions = useWorld((world) => world.permissions);
+  const permissions = useSwitches((switches) => switches.permissions);
   return (
     <Group title="Permissions">
       {Object.entries(PERMISSIONS_BY_LABEL).map(([label, name]) => (
@@ -36,5 +36,5 @@ export function PermissionsGroup(): ReactNode {
 }
 
 function grantAllPermissions(): void {
-  useWorld.setState({ permissions: createPermissionStatuses('granted') });
+  useSwitches.setState({ permissions: createPermissionStatuses('granted') });
 }

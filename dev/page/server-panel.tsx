@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import type { IngestDetails } from '../ingest/ingest';
 import { fetchConfig } from '../phone/server-client';
-import { useWorld } from '../phone/world';
+import { useSwitches } from '../phone/switches';
 import { IngestPlayer } from './ingest-player';
 
 export function ServerPanel(): ReactNode {
@@ -23,7 +23,7 @@ export function ServerPanel(): ReactNode {
 }
 
 function SetupValues({ details }: { details: IngestDetails }): ReactNode {
-  const loginRequired = useWorld((world) => world.loginRequired);
+  const loginRequired = useSwitches((switches) => switches.loginRequired);
   return (
     <div className="setup-values">
       <CopyField label="Server URL" value={details.rtmpUrl} />

@@ -6,7 +6,7 @@ import { connectNetwork, getNetworkType } from './network';
 import type { SystemApps } from './system-apps';
 import { INITIAL_PROCESS_STATE, INTERRUPTION_FILTERS, useSystemState } from './system-state';
 import { applyDiskFaults, listVolumes } from './volumes';
-import { useWorld, watchWorld } from './world';
+import { useSwitches, watchSwitches } from './switches';
 
 /** A browser cannot read a process's load, so these two readings are typical values for a phone. */
 const NOMINAL_LOAD = { cpuPct: 18, memMb: 210 };
@@ -27,10 +27,10 @@ export async function createDevice(parts: DeviceParts): Promise<Device> {
   setState({ ...INITIAL_PROCESS_STATE, exitReason: 'other' });
 
   applyDiskFaults(host, storageDirectory);
-  watchWorld(['internalFreeGb', 'sdCardFreeGb', 'sdCardInserted'], () => {
+  watchSwitches(['internalFreeGb', 'sdCardFreeGb', 'sdCardInserted'], () => {
     applyDiskFaults(host, storageDirectory);
   });
-  watchWorld(['sdCardInserted'], () => {
+  watchSwitches(['sdCardInserted'], () => {
     deviceEvents.emitEvent('volumesChanged', { volumes: listVolumes(storageDirectory) });
   });
   await connectNetwork(() => {
@@ -64,7 +64,7 @@ export async function createDevice(parts: DeviceParts): Promise<Device> {
     stopCapture: () => capture.stopCapture(),
 
     async setScreenPinned(pinned) {
-      setState({ screenPinned: pinned && !useWorld.getState().pinningDeclined });
+      setState({ screenPinned: pinned && !useSwitches.getState().pinningDeclined });
     },
     setKeepScreenOn: async (keepScreenOn) => setState({ keepScreenOn }),
 
@@ -79,7 +79,7 @@ export async function createDevice(parts: DeviceParts): Promise<Device> {
 
 function getReadings(storageDirectory: string): DeviceReadings {
   const { networkConnected, signalBars, batteryPct, pluggedIn, thermalStatus } =
-    useWorld.getState();
+    useSwitches.getState();
   return {
     ...NOMINAL_LOAD,
     networkType: getNetworkType(),

@@ -9,7 +9,7 @@ import { createSecretStore } from './secret-store';
 import { fetchConfig, openRemoteFile } from './server-client';
 import { runSessionClock } from './session-clock';
 import { createSystemApps } from './system-apps';
-import { useWorld, watchWorld } from './world';
+import { useSwitches, watchSwitches } from './switches';
 
 /** Starts the engine and creates the app with the desktop's stand-ins as its services. */
 export async function launchApplication(): Promise<Application> {
@@ -22,7 +22,7 @@ export async function launchApplication(): Promise<Application> {
   const capture = new Capture(host);
   const systemApps = createSystemApps(host, storageDirectory);
   void runSessionClock(host, capture);
-  watchWorld(['languageTag'], () => deviceEvents.emitEvent('foregrounded', {}));
+  watchSwitches(['languageTag'], () => deviceEvents.emitEvent('foregrounded', {}));
 
   return createApplication({
     engine: host,
@@ -31,7 +31,7 @@ export async function launchApplication(): Promise<Application> {
     secrets: createSecretStore(secretsFile),
     permissions: createPermissionService(),
     shareFile: systemApps.shareFile,
-    getLanguageTags: () => [useWorld.getState().languageTag],
+    getLanguageTags: () => [useSwitches.getState().languageTag],
     getRandom: Math.random,
   });
 }

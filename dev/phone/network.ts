@@ -1,16 +1,16 @@
 import type { NetworkType } from '../../modules/webcast';
 import { setIngestConditions } from './server-client';
-import { useWorld, watchWorld } from './world';
+import { useSwitches, watchSwitches } from './switches';
 
 export function getNetworkType(): NetworkType {
-  const { networkConnected, networkType } = useWorld.getState();
+  const { networkConnected, networkType } = useSwitches.getState();
   return networkConnected ? networkType : 'none';
 }
 
 /** Keeps the link to the stand-in ingest in step with the network switches. */
 export async function connectNetwork(onNetworkChanged: () => void): Promise<void> {
-  watchWorld(['uploadKbps'], applyLinkConditions);
-  watchWorld(['networkConnected', 'networkType'], async () => {
+  watchSwitches(['uploadKbps'], applyLinkConditions);
+  watchSwitches(['networkConnected', 'networkType'], async () => {
     // Android closes the sockets of a network that it leaves.
     await setIngestConditions({ reachable: false });
     await applyLinkConditions();
@@ -20,6 +20,6 @@ export async function connectNetwork(onNetworkChanged: () => void): Promise<void
 }
 
 function applyLinkConditions(): Promise<void> {
-  const { networkConnected, uploadKbps } = useWorld.getState();
+  const { networkConnected, uploadKbps } = useSwitches.getState();
   return setIngestConditions({ reachable: networkConnected, uploadKbps });
 }

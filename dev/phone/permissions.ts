@@ -6,7 +6,7 @@ import { restartProcess } from './app-process';
 import { deviceEvents } from './device';
 import { showSystemDialog } from './system-dialog';
 import { useSystemState } from './system-state';
-import { setPermissionStatus, useWorld } from './world';
+import { setPermissionStatus, useSwitches } from './switches';
 
 /** Android kills an app's process when it revokes a runtime permission. */
 const RUNTIME_PERMISSIONS: PermissionName[] = ['camera', 'microphone', 'storage', 'notifications'];
@@ -21,7 +21,7 @@ const PROMPTS: Record<PermissionName, string> = {
 };
 
 export function createPermissionService(): PermissionService {
-  useWorld.subscribe(({ permissions }, { permissions: previous }) => {
+  useSwitches.subscribe(({ permissions }, { permissions: previous }) => {
     const isRevoked = (name: PermissionName): boolean =>
       previous[name] === 'granted' && permissions[name] !== 'granted';
 
@@ -35,7 +35,7 @@ export function createPermissionService(): PermissionService {
   });
 
   return {
-    getStatus: async (name) => useWorld.getState().permissions[name],
+    getStatus: async (name) => useSwitches.getState().permissions[name],
     async requestPermission(name) {
       const answer = await showSystemDialog({
         title: `Allow Election Webcast to ${PROMPTS[name]}?`,

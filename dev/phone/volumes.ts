@@ -1,10 +1,10 @@
 import type { StorageTarget, Volume } from '../../modules/webcast';
 import { BYTES_PER_GB } from '../../src/session/constants';
 import type { HostClient } from '../host/host-client';
-import { useWorld } from './world';
+import { useSwitches } from './switches';
 
 export function listVolumes(storageDirectory: string): Volume[] {
-  const { internalFreeGb, sdCardInserted, sdCardFreeGb } = useWorld.getState();
+  const { internalFreeGb, sdCardInserted, sdCardFreeGb } = useSwitches.getState();
   const createVolume = (target: StorageTarget, freeGb: number): Volume => ({
     target,
     publicDirectory: `${storageDirectory}/${target}/Documents/Election Webcast/Recordings`,

@@ -1,5 +1,5 @@
 import type { HostClient } from '../../host/host-client';
-import { useWorld } from '../world';
+import { useSwitches } from '../switches';
 import {
   AacEncoder,
   AUDIO_SPECIFIC_CONFIG,
@@ -31,7 +31,7 @@ export class AudioTrack {
 
   /** Encodes the sound since the last call. */
   captureSamples(): void {
-    if (useWorld.getState().microphoneLost) return this.skipToPresent();
+    if (useSwitches.getState().microphoneLost) return this.skipToPresent();
 
     while (this.nextFrameAtMs + FRAME_DURATION_MS <= this.host.readClock().monotonicMs) {
       const samples = this.microphone.readSamples(this.nextFrameAtMs);
@@ -45,7 +45,7 @@ export class AudioTrack {
     const { monotonicMs } = this.host.readClock();
     this.encoder.discardPendingFrames();
     this.nextFrameAtMs = monotonicMs + FRAME_DURATION_MS;
-    if (!useWorld.getState().microphoneLost) this.host.writeAudio(SILENT_FRAME, monotonicMs * 1000);
+    if (!useSwitches.getState().microphoneLost) this.host.writeAudio(SILENT_FRAME, monotonicMs * 1000);
   }
 
   close(): Promise<void> {

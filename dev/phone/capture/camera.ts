@@ -1,6 +1,6 @@
 import type { CameraSettings } from '../../../modules/webcast';
 import { drawScene } from '../scene/scene';
-import { useWorld } from '../world';
+import { useSwitches } from '../switches';
 import { openUserMedia } from './user-media';
 
 const TORCH_COLOR = 'rgb(255 250 235 / 25%)';
@@ -20,7 +20,7 @@ export class Camera {
     settings: Pick<CameraSettings, 'camera' | 'torchOn'>,
     timeMs: number,
   ): void {
-    if (useWorld.getState().cameraLost) return fillCanvas(context, 'black');
+    if (useSwitches.getState().cameraLost) return fillCanvas(context, 'black');
 
     if (this.webcam.videoWidth > 0) this.drawWebcam(context);
     else drawScene(context, settings.camera, timeMs);

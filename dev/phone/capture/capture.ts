@@ -1,7 +1,7 @@
 import type { CameraSettings, CaptureConfig, CaptureStatus } from '../../../modules/webcast';
 import type { HostClient } from '../../host/host-client';
 import type { VideoEncoderName } from '../../host/host-protocol';
-import { useWorld } from '../world';
+import { useSwitches } from '../switches';
 import { AudioTrack } from './audio-track';
 import { VideoTrack } from './video-track';
 
@@ -60,5 +60,5 @@ export class Capture {
 
 function selectEncoders(config: CaptureConfig): VideoEncoderName[] {
   if (!config.streamingEnabled) return ['recording'];
-  return useWorld.getState().encoderShared ? ['shared'] : ['recording', 'stream'];
+  return useSwitches.getState().encoderShared ? ['shared'] : ['recording', 'stream'];
 }

@@ -1,4 +1,4 @@
-import { useWorld } from '../world';
+import { useSwitches } from '../switches';
 
 /**
  * Opens the computer's webcam or microphone, and returns the function that closes it. `onOpen` is
@@ -22,7 +22,7 @@ export function openUserMedia(
     else onOpen(stream);
   }
 
-  if (useWorld.getState().webcamEnabled) {
+  if (useSwitches.getState().webcamEnabled) {
     navigator.mediaDevices.getUserMedia(constraints).then(handleStream, (error) => {
       console.info(`Using the test scene, because getUserMedia failed: ${error}`);
     });

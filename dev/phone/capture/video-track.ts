@@ -1,7 +1,7 @@
 import type { CameraSettings, CaptureConfig, Subscription } from '../../../modules/webcast';
 import type { HostClient } from '../../host/host-client';
 import type { VideoEncoderName } from '../../host/host-protocol';
-import { useWorld } from '../world';
+import { useSwitches } from '../switches';
 import { Camera } from './camera';
 import { H264Encoder } from './h264-encoder';
 import { drawOverlay } from './overlay';
@@ -42,7 +42,7 @@ export class VideoTrack {
   capturePicture(settings: CameraSettings): void {
     const { monotonicMs, wallTimeMs } = this.host.readClock();
     this.camera.drawPicture(this.context, settings, monotonicMs);
-    if (useWorld.getState().cameraLost) return;
+    if (useSwitches.getState().cameraLost) return;
 
     drawOverlay(this.context, this.config.overlay, wallTimeMs);
     const frame = new VideoFrame(captureCanvas, { timestamp: monotonicMs * 1000 });

@@ -7,7 +7,7 @@ import type {
 import { createSharedStore } from './shared-store';
 
 /** The values of the dev page's switches. */
-export interface World {
+export interface Switches {
   networkConnected: boolean;
   networkType: Exclude<NetworkType, 'none'>;
   signalBars: number;
@@ -41,7 +41,7 @@ export function createPermissionStatuses(status: PermissionStatus): PermissionSt
   };
 }
 
-export const DEFAULT_WORLD: World = {
+export const DEFAULT_SWITCHES: Switches = {
   networkConnected: true,
   networkType: 'wifi',
   signalBars: 4,
@@ -64,15 +64,15 @@ export const DEFAULT_WORLD: World = {
   permissions: createPermissionStatuses('denied'),
 };
 
-export const useWorld = createSharedStore('world', DEFAULT_WORLD);
+export const useSwitches = createSharedStore('switches', DEFAULT_SWITCHES);
 
 /** Calls `listener` whenever one of `fields` changes. */
-export function watchWorld(fields: (keyof World)[], listener: (world: World) => void): void {
-  useWorld.subscribe((world, previous) => {
-    if (fields.some((field) => world[field] !== previous[field])) listener(world);
+export function watchSwitches(fields: (keyof Switches)[], listener: (switches: Switches) => void): void {
+  useSwitches.subscribe((switches, previous) => {
+    if (fields.some((field) => switches[field] !== previous[field])) listener(switches);
   });
 }
 
 export function setPermissionStatus(name: PermissionName, status: PermissionStatus): void {
-  useWorld.setState(({ permissions }) => ({ permissions: { ...permissions, [name]: status } }));
+  useSwitches.setState(({ permissions }) => ({ permissions: { ...permissions, [name]: status } }));
 }

@@ -52,10 +52,10 @@ class FragmentSplitterTest {
     }
 
     private fun splitFrames(frames: List<Frame>, durationMs: Long): List<List<Frame>> {
-        val queues = ArrayList<FrameQueue>()
+        val queues = ArrayList<WriteQueue>()
         val splitter = FragmentSplitter(
             getDurationMs = { durationMs },
-            openQueue = { FrameQueue(ManualClock(), flushIntervalMs = 100).also(queues::add) },
+            openQueue = { WriteQueue(ManualClock(), flushIntervalMs = 100).also(queues::add) },
             onKeyFrameNeeded = {},
         )
         frames.forEach(splitter::addFrame)

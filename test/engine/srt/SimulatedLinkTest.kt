@@ -13,7 +13,7 @@ class SimulatedLinkTest {
         @ForAll seed: Int,
         @ForAll @LongRange(min = 0, max = 200) roundTripMs: Long,
     ) {
-        val simulation = Simulation(roundTripMs, lossRatio = 0.05, seed = seed)
+        val simulation = SrtSimulation(roundTripMs, lossRatio = 0.05, seed = seed)
 
         simulation.runStream(durationMs = 60_000, BITRATE_KBPS)
         simulation.drainLink()
@@ -24,7 +24,7 @@ class SimulatedLinkTest {
 
     @Example
     fun `random loss is repaired with about one copy per lost packet`() {
-        val simulation = Simulation(roundTripMs = 200, lossRatio = 0.05)
+        val simulation = SrtSimulation(roundTripMs = 200, lossRatio = 0.05)
 
         simulation.runStream(durationMs = 60_000, BITRATE_KBPS)
 
@@ -33,7 +33,7 @@ class SimulatedLinkTest {
 
     @Example
     fun `a link that falls to 40 percent of the bit rate loses no packet`() {
-        val simulation = Simulation(roundTripMs = 60)
+        val simulation = SrtSimulation(roundTripMs = 60)
         simulation.runStream(durationMs = 6000, BITRATE_KBPS)
 
         simulation.linkKbps = SLOW_LINK_KBPS
@@ -44,7 +44,7 @@ class SimulatedLinkTest {
 
     @Property(tries = 20, seed = "2")
     fun `a slow link is used fully`(@ForAll @LongRange(min = 0, max = 300) roundTripMs: Long) {
-        val simulation = Simulation(roundTripMs, SLOW_LINK_KBPS)
+        val simulation = SrtSimulation(roundTripMs, SLOW_LINK_KBPS)
 
         simulation.runStream(durationMs = 30_000, BITRATE_KBPS, MAX_IN_FLIGHT_BYTES)
 
@@ -57,7 +57,7 @@ class SimulatedLinkTest {
         @ForAll @LongRange(min = 0, max = 300) roundTripMs: Long,
         @ForAll @LongRange(min = 50, max = 1000) maxQueueMs: Long,
     ) {
-        val simulation = Simulation(roundTripMs, SLOW_LINK_KBPS, maxQueueMs = maxQueueMs)
+        val simulation = SrtSimulation(roundTripMs, SLOW_LINK_KBPS, maxQueueMs = maxQueueMs)
 
         simulation.runStream(durationMs = 30_000, BITRATE_KBPS, MAX_IN_FLIGHT_BYTES)
 
@@ -66,7 +66,7 @@ class SimulatedLinkTest {
 
     @Example
     fun `the full rate returns within 2 s of the link`() {
-        val simulation = Simulation(roundTripMs = 200, SLOW_LINK_KBPS)
+        val simulation = SrtSimulation(roundTripMs = 200, SLOW_LINK_KBPS)
         simulation.runStream(durationMs = 10_000, BITRATE_KBPS, MAX_IN_FLIGHT_BYTES)
 
         simulation.linkKbps = 10 * BITRATE_KBPS
@@ -95,7 +95,7 @@ class SimulatedLinkTest {
 
     @Example
     fun `the full rate returns after the round trip has grown`() {
-        val simulation = Simulation(roundTripMs = 20)
+        val simulation = SrtSimulation(roundTripMs = 20)
         simulation.runStream(durationMs = 6000, BITRATE_KBPS)
 
         simulation.roundTripMs = 300
@@ -107,13 +107,13 @@ class SimulatedLinkTest {
 
     @Property(tries = 10, seed = "6")
     fun `a fast link with 500 ms of jitter carries the whole stream`(@ForAll seed: Int) {
-        val simulation = Simulation(roundTripMs = 50, linkKbps = 5000, jitterMs = 500, seed = seed)
+        val simulation = SrtSimulation(roundTripMs = 50, linkKbps = 5000, jitterMs = 500, seed = seed)
         simulation.runStream(durationMs = 60_000, BITRATE_KBPS)
         val receivedKbps = simulation.receiver.receivedBytes * 8 / 60_000
         assertTrue(receivedKbps > 0.95 * BITRATE_KBPS, "Received $receivedKbps kbps")
     }
 
-    private fun simulateOutage(outageMs: Long) = Simulation(roundTripMs = 60).apply {
+    private fun simulateOutage(outageMs: Long) = SrtSimulation(roundTripMs = 60).apply {
         runStream(durationMs = 6000, BITRATE_KBPS)
         lossRatio = 1.0
         runStream(outageMs, BITRATE_KBPS)
@@ -121,7 +121,7 @@ class SimulatedLinkTest {
         drainLink()
     }
 
-    private fun Simulation.getSendRatio() = sentBytes.toDouble() / receiver.receivedBytes
+    private fun SrtSimulation.getSendRatio() = sentBytes.toDouble() / receiver.receivedBytes
 
     private companion object {
         const val BITRATE_KBPS = 2000

@@ -13,7 +13,7 @@ class BitrateControlTest {
     @ParameterizedTest
     @EnumSource(names = ["ENCODER", "FILE_WITH_RENDITIONS"])
     fun `at 70 percent, drops stop within 6 s`(kind: SourceKind) {
-        val simulation = Simulation(SimulatedLink(CLEAN_LINK_KBPS), SimulatedEncoder(kind)).runFor(durationSec = 11)
+        val simulation = UplinkSimulation(SimulatedLink(CLEAN_LINK_KBPS), SimulatedEncoder(kind)).runFor(durationSec = 11)
 
         simulation.link.capacityKbps = 1400
         simulation.runFor(durationSec = 300)
@@ -24,7 +24,7 @@ class BitrateControlTest {
     @ParameterizedTest
     @ValueSource(ints = [0, 100, 600])
     fun `at 70 percent, the bit rate settles`(roundTripMs: Int) {
-        val simulation = Simulation(
+        val simulation = UplinkSimulation(
             SimulatedLink(capacityKbps = 1400, roundTripMs, jitterMs = 30),
         ).runFor(durationSec = 10)
         val initialRequestCount = simulation.encoder.bitrateRequestsKbps.size
@@ -36,14 +36,14 @@ class BitrateControlTest {
 
     @Test
     fun `the bit rate never falls below its minimum`() {
-        val simulation = Simulation(SimulatedLink(capacityKbps = 300)).runFor(durationSec = 60)
+        val simulation = UplinkSimulation(SimulatedLink(capacityKbps = 300)).runFor(durationSec = 60)
 
         assertEquals(1000, simulation.encoder.bitrateRequestsKbps.min())
     }
 
     @Test
     fun `the bit rate rises only as far as an improved link allows`() {
-        val simulation = Simulation(SimulatedLink(capacityKbps = 800)).runFor(durationSec = 30)
+        val simulation = UplinkSimulation(SimulatedLink(capacityKbps = 800)).runFor(durationSec = 30)
 
         simulation.link.capacityKbps = 2000
 
@@ -55,14 +55,14 @@ class BitrateControlTest {
     fun `an encoder that misses its target on a clean link is not congestion`(outputRatio: Double, roundTripMs: Int) {
         val link = SimulatedLink(CLEAN_LINK_KBPS, roundTripMs, jitterMs = 50)
 
-        val simulation = Simulation(link, SimulatedEncoder(outputRatio = outputRatio), connectAtMs = 1900)
+        val simulation = UplinkSimulation(link, SimulatedEncoder(outputRatio = outputRatio), connectAtMs = 1900)
 
         assertFalse(simulation.runFor(durationSec = 120).takeCongestionFlag())
     }
 
     @Test
     fun `a fast link with heavy jitter drops no video`() {
-        val simulation = Simulation(SimulatedLink(CLEAN_LINK_KBPS, roundTripMs = 100, jitterMs = 400))
+        val simulation = UplinkSimulation(SimulatedLink(CLEAN_LINK_KBPS, roundTripMs = 100, jitterMs = 400))
 
         assertEquals(emptyList(), simulation.runFor(durationSec = 300).getVideoResumptions())
     }
@@ -70,7 +70,7 @@ class BitrateControlTest {
     @Test
     fun `a still scene that bursts into motion on a clean link is not congestion`() {
         val encoder = SimulatedEncoder(outputRatio = 0.2)
-        val simulation = Simulation(SimulatedLink(CLEAN_LINK_KBPS, roundTripMs = 600), encoder).runFor(durationSec = 60)
+        val simulation = UplinkSimulation(SimulatedLink(CLEAN_LINK_KBPS, roundTripMs = 600), encoder).runFor(durationSec = 60)
 
         encoder.outputRatio = 2.0
 
@@ -79,7 +79,7 @@ class BitrateControlTest {
 
     @Test
     fun `a route that gets a second longer stops counting as congestion`() {
-        val simulation = Simulation(SimulatedLink(CLEAN_LINK_KBPS, roundTripMs = 50)).runFor(durationSec = 10)
+        val simulation = UplinkSimulation(SimulatedLink(CLEAN_LINK_KBPS, roundTripMs = 50)).runFor(durationSec = 10)
 
         simulation.link.roundTripMs = 1050
         simulation.runFor(durationSec = 40).takeCongestionFlag()

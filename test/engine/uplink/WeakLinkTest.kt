@@ -14,7 +14,7 @@ class WeakLinkTest {
     @ParameterizedTest
     @EnumSource
     fun `for an hour at 40 percent the server's newest picture is under 4 s old`(kind: SourceKind) {
-        val simulation = Simulation(
+        val simulation = UplinkSimulation(
             SimulatedLink(capacityKbps = 800),
             SimulatedEncoder(kind),
         ).runFor(durationSec = 3600)
@@ -25,7 +25,7 @@ class WeakLinkTest {
     @ParameterizedTest
     @EnumSource
     fun `at 40 percent all of the sound and a quarter of the video arrive`(kind: SourceKind) {
-        val simulation = Simulation(SimulatedLink(capacityKbps = 800), SimulatedEncoder(kind)).runFor(durationSec = 120)
+        val simulation = UplinkSimulation(SimulatedLink(capacityKbps = 800), SimulatedEncoder(kind)).runFor(durationSec = 120)
 
         assertEquals(0, simulation.countAudioGaps())
         assertContains(0.25..1.0, simulation.getVideoShare())
@@ -35,7 +35,7 @@ class WeakLinkTest {
     fun `at 400 kbps large key frames cost no sound`() {
         val encoder = SimulatedEncoder(SourceKind.FILE, keyFrameShare = 0.3)
 
-        val simulation = Simulation(SimulatedLink(capacityKbps = 400), encoder).runFor(durationSec = 300)
+        val simulation = UplinkSimulation(SimulatedLink(capacityKbps = 400), encoder).runFor(durationSec = 300)
 
         assertEquals(0, simulation.countAudioGaps())
     }
@@ -44,21 +44,21 @@ class WeakLinkTest {
     fun `a connection that starts from a dying link's capacity is at the full rate within 30 s`() {
         val link = SimulatedLink(capacityKbps = 3000, roundTripMs = 600)
 
-        val simulation = Simulation(link, connectAtMs = 1900, initialCapacityKbps = 30).runFor(durationSec = 30)
+        val simulation = UplinkSimulation(link, connectAtMs = 1900, initialCapacityKbps = 30).runFor(durationSec = 30)
 
         assertEquals(2000, simulation.encoder.bitrateKbps)
     }
 
     @Test
     fun `on a link too slow even for the sound, the delay stays bounded`() {
-        val simulation = Simulation(SimulatedLink(capacityKbps = 100)).runFor(durationSec = 600)
+        val simulation = UplinkSimulation(SimulatedLink(capacityKbps = 100)).runFor(durationSec = 600)
 
         assertContains(0L..15_000L, simulation.getMaxAudioDelayMs())
     }
 
     @Test
     fun `a weak link is reported as congested in every interval`() {
-        val simulation = Simulation(SimulatedLink(capacityKbps = 800))
+        val simulation = UplinkSimulation(SimulatedLink(capacityKbps = 800))
 
         repeat(30) { assertTrue(simulation.runFor(durationSec = 2).takeCongestionFlag()) }
     }
@@ -80,9 +80,9 @@ class WeakLinkTest {
         assertEquals(2000, simulation.runFor(durationSec = 30).encoder.bitrateKbps)
     }
 
-    private fun runChangingLink(random: Random, kind: SourceKind): Simulation {
+    private fun runChangingLink(random: Random, kind: SourceKind): UplinkSimulation {
         val link = SimulatedLink(CLEAN_LINK_KBPS, roundTripMs = random.nextInt(600), jitterMs = random.nextInt(100))
-        val simulation = Simulation(link, SimulatedEncoder(kind, keyFrameShare = random.nextDouble(0.03, 0.3)))
+        val simulation = UplinkSimulation(link, SimulatedEncoder(kind, keyFrameShare = random.nextDouble(0.03, 0.3)))
         repeat(10) {
             link.capacityKbps = random.nextInt(200, 3000)
             simulation.runFor(durationSec = random.nextInt(1, 20))

@@ -4,7 +4,7 @@ import webcast.engine.uplink.NS_PER_MS
 import kotlin.random.Random
 
 /** A connection and a [SimulatedReceiver] in virtual time, joined by a link with a drop-tail bottleneck. */
-internal class Simulation(
+internal class SrtSimulation(
     var roundTripMs: Long,
     var linkKbps: Int = 20_000,
     var lossRatio: Double = 0.0,

@@ -5,7 +5,7 @@ import webcast.engine.media.AudioFrame
 import webcast.engine.media.VideoFrame
 
 /** Runs the real [SendScheduler] between a simulated encoder and link, in simulated time. The target is 2000 kbps. */
-internal class Simulation(
+internal class UplinkSimulation(
     val link: SimulatedLink,
     val encoder: SimulatedEncoder = SimulatedEncoder(),
     private val connectAtMs: Long = 0,

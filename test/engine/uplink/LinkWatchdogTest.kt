@@ -22,7 +22,7 @@ import kotlin.test.assertTrue
 
 private const val STALL_TIMEOUT_MS = 1000
 
-internal class WatchdogTest : UplinkFixture() {
+internal class LinkWatchdogTest : UplinkFixture() {
     init {
         timeouts["stallTimeoutMs"] = STALL_TIMEOUT_MS
     }

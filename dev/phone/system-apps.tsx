@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Device, Engine } from '../../modules/webcast';
+import { getFileName } from '../../src/recordings/paths';
 import type { Services } from '../../src/services';
 import { ROUTES } from '../server/routes';
 import { showSystemDialog } from './system-dialog';
@@ -20,7 +21,7 @@ export function createSystemApps(engine: Engine, storageDirectory: string): Syst
         {filePaths.map((filePath) => (
           <li key={filePath}>
             <a href={getFileUrl(filePath)} download>
-              {filePath.split('/').at(-1)}
+              {getFileName(filePath)}
             </a>
           </li>
         ))}

@@ -4,6 +4,7 @@ import { desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { sessions } from '../database/schema';
 import { validateRows } from '../database/validate-rows';
 import type { Database } from '../services';
+import { electionInfoSchema } from '../setup/setup-schema';
 import type { Session } from './types';
 
 /** `getLatestSession` reads this many rows, so that it can skip invalid ones. */
@@ -16,14 +17,7 @@ const sessionSchema = type({
   state: `'idle' | 'starting' | 'live' | 'reconnecting' | 'recordingOnly' | 'stopping' | 'ended' | 'crashed'`,
   reconnectCount: 'number.integer >= 0',
   liveSeconds: 'number.integer >= 0',
-  electionSnapshot: type('string.json.parse').to({
-    state: 'string',
-    district: 'string',
-    acNumber: 'string',
-    psNumber: 'string',
-    psSuffix: 'string',
-    overlayEnabled: 'boolean',
-  }),
+  electionSnapshot: type('string.json.parse').to(electionInfoSchema),
   streamingEnabled: 'boolean',
   heartbeatAt: 'string.date.iso',
   elapsedMs: 'number >= 0',

@@ -12,14 +12,18 @@ const credentialsFields = type({
   password: 'string',
 });
 
-const setupFields = credentialsFields.and({
-  targetBitrateKbps: '1000 | 2000 | 4000',
+/** Also validates the snapshot in each stored session, so a new field needs a default value. */
+export const electionInfoSchema = type({
   state: 'string',
   district: 'string',
   acNumber: 'string',
   psNumber: 'string',
   psSuffix: 'string',
   overlayEnabled: 'boolean',
+});
+
+const setupFields = credentialsFields.and(electionInfoSchema).and({
+  targetBitrateKbps: '1000 | 2000 | 4000',
   storageTarget: "'internal' | 'sd'",
   streamingEnabled: 'boolean',
 });

@@ -1,6 +1,7 @@
 package webcast.engine.srt
 
-import webcast.engine.uplink.NS_PER_MS
+import webcast.engine.NS_PER_MS
+
 
 /** A connection in virtual time whose feedback the test writes. Sequence numbers start at 0. */
 internal class ConnectionFixture(parameters: ConnectionParameters = createParameters()) {

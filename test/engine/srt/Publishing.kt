@@ -1,8 +1,8 @@
 package webcast.engine.srt
 
+import webcast.engine.NS_PER_MS
 import webcast.engine.media.Frame
 import webcast.engine.mpegts.splitIntoBatches
-import webcast.engine.uplink.NS_PER_MS
 import webcast.engine.uplink.PublishException
 import webcast.support.TestClip
 import kotlin.test.assertFailsWith

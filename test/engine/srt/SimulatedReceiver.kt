@@ -1,6 +1,6 @@
 package webcast.engine.srt
 
-import webcast.engine.uplink.NS_PER_MS
+import webcast.engine.NS_PER_MS
 import java.nio.ByteBuffer
 import java.util.TreeMap
 

@@ -1,6 +1,6 @@
 package webcast.engine.srt
 
-import webcast.engine.uplink.NS_PER_MS
+import webcast.engine.NS_PER_MS
 import kotlin.random.Random
 
 /** A connection and a [SimulatedReceiver] in virtual time, joined by a link with a drop-tail bottleneck. */

@@ -1,5 +1,6 @@
 package webcast.engine.uplink
 
+import webcast.engine.NS_PER_MS
 import webcast.engine.Parameters
 import webcast.engine.media.AudioFrame
 import webcast.engine.media.Frame

@@ -4,7 +4,7 @@ import { VOTE_INTERVAL_MS } from '../../dev/phone/scene/ballot-signal';
 import { getDecodeErrors } from '../support/media';
 import { measureAudioVideoOffsetMs } from './support/audio-video-offset';
 import { expect, test } from './support/fixtures';
-import { expectFileToGrow, getFirstStreamPath, listFragmentPaths } from './support/recordings';
+import { expectFileToGrow, getFirstStreamPath, listVolumeFragmentPaths } from './support/recordings';
 import { expectStreamToPlay } from './support/video-element';
 
 test('The stream and the recording decode cleanly, with sound and picture in sync', async ({
@@ -18,7 +18,7 @@ test('The stream and the recording decode cleanly, with sound and picture in syn
   await app.stopBroadcast();
 
   const [streamPath] = await ingest.waitForSavedStreams();
-  for (const mediaPath of [listFragmentPaths(devServer)[0], streamPath]) {
+  for (const mediaPath of [listVolumeFragmentPaths(devServer)[0], streamPath]) {
     expect(await getDecodeErrors(mediaPath)).toBe('');
     expect(await measureAudioVideoOffsetMs(mediaPath)).toBeLessThan(45);
   }
@@ -56,7 +56,7 @@ test('Streaming and recording continue with the app in the background', async ({
   await devPage.pressButton('Home');
 
   await expect(app.getText('The app is in the background.')).toBeVisible();
-  await expectFileToGrow(listFragmentPaths(devServer)[0]);
+  await expectFileToGrow(listVolumeFragmentPaths(devServer)[0]);
   await expectFileToGrow(getFirstStreamPath(dataDirectory));
   await app.getButton('Open Election Webcast').click();
   await expect(app.getText('LIVE')).toBeVisible();

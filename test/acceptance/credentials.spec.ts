@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { expectFileToGrow, listFragmentPaths } from './support/recordings';
+import { expectFileToGrow, listVolumeFragmentPaths } from './support/recordings';
 
 const REJECTION = 'Server rejected credentials — contact your authority';
 
@@ -36,6 +36,6 @@ test('Fix credentials goes live without interrupting the recording', async ({
 
   await expect(app.getText('LIVE')).toBeVisible();
   await expect(app.getBanner(REJECTION)).toBeHidden();
-  expect(listFragmentPaths(devServer)).toHaveLength(1);
-  await expectFileToGrow(listFragmentPaths(devServer)[0]);
+  expect(listVolumeFragmentPaths(devServer)).toHaveLength(1);
+  await expectFileToGrow(listVolumeFragmentPaths(devServer)[0]);
 });

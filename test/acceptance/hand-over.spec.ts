@@ -5,7 +5,7 @@ import { pathToFileURL } from 'node:url';
 
 import { waitUntil } from '../support/wait-until';
 import { expect, test } from './support/fixtures';
-import { listFragmentPaths } from './support/recordings';
+import { listVolumeFragmentPaths } from './support/recordings';
 
 const TOLERANCE_MS = 2000;
 const MAX_FLV_HEADER_BYTES = 1000;
@@ -112,7 +112,7 @@ test('a day with two outages, a kill and a resume is handed over with its true b
     const x = (width * (breakTimesMs[2] - dayStartMs)) / dayDurationMs;
     await chart.click({ position: { x, y: 10 } });
     await expect(
-      app.screen.getByText(path.basename(listFragmentPaths(devServer)[0])),
+      app.screen.getByText(path.basename(listVolumeFragmentPaths(devServer)[0])),
     ).toBeVisible();
   });
 });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from './support/fixtures';
-import { listFragmentPaths } from './support/recordings';
+import { listVolumeFragmentPaths } from './support/recordings';
 import { expectFileToPlay } from './support/video-element';
 
 test.beforeEach(async ({ app }) => {
@@ -23,5 +23,5 @@ test('Share delivers the fragment unchanged', async ({ app, devServer, page }) =
   await app.screen.getByRole('link', { name: 'AC45_PS112_' }).click();
 
   const sharedBytes = readFileSync(await (await download).path());
-  expect(sharedBytes.equals(readFileSync(listFragmentPaths(devServer)[0]))).toBe(true);
+  expect(sharedBytes.equals(readFileSync(listVolumeFragmentPaths(devServer)[0]))).toBe(true);
 });

@@ -5,7 +5,7 @@ import { getDecodeErrors, readDurationSec, readPackets } from '../support/media'
 import { hasRedBackground } from './support/colors';
 import { expect, test } from './support/fixtures';
 import { readOverlayTexts } from './support/overlay-text';
-import { expectFileToGrow, getFirstStreamPath, listFragmentPaths } from './support/recordings';
+import { expectFileToGrow, getFirstStreamPath, listVolumeFragmentPaths } from './support/recordings';
 import { measureTimeToTextsMs } from './support/time-to-texts';
 import { expectFileToPlay } from './support/video-element';
 
@@ -65,7 +65,7 @@ test('4. After 60 s without Wi-Fi the stream returns, with one reconnect', async
   await expect(app.getText('LIVE')).toBeVisible();
   await app.stopBroadcast();
   await expect(app.screen.getByLabel('Reconnects: 1', { exact: true })).toBeVisible();
-  expect(await readDurationSec(listFragmentPaths(devServer)[0])).toBeGreaterThan(60);
+  expect(await readDurationSec(listVolumeFragmentPaths(devServer)[0])).toBeGreaterThan(60);
 });
 
 test('5. A rejected key shows the error, stops retries and keeps recording', async ({
@@ -82,7 +82,7 @@ test('5. A rejected key shows the error, stops retries and keeps recording', asy
   await expect(app.getBanner('Server rejected credentials — contact your authority')).toBeVisible();
   await devPage.fastForward(1);
   await expect(app.getText('REC')).toBeVisible();
-  await expectFileToGrow(listFragmentPaths(devServer)[0]);
+  await expectFileToGrow(listVolumeFragmentPaths(devServer)[0]);
   expect(ingest.getConnectionCount()).toBe(1);
 });
 
@@ -101,7 +101,7 @@ test('6. A 25-minute session leaves three fragments in their hour directories', 
 
   const rows = app.screen.getByTestId('fragment-row');
   await expect(rows).toHaveText([/AC45_PS112_/, /AC45_PS112_/, /AC45_PS112_/]);
-  const fragmentPaths = listFragmentPaths(devServer);
+  const fragmentPaths = listVolumeFragmentPaths(devServer);
   expect(fragmentPaths).toEqual([
     expect.stringMatching(/Recordings\/2027-04-19\/08\/AC45_PS112_20270419-084\d{3}\.mp4$/),
     expect.stringMatching(/Recordings\/2027-04-19\/08\/AC45_PS112_20270419-085\d{3}\.mp4$/),
@@ -130,7 +130,7 @@ test('7. After a force-kill, Home reports the recovered fragment and it plays', 
   await expect(app.screen.getByTestId('fragment-row')).toContainText('recovered');
   await app.getButton(/^Play /).click();
   await expectFileToPlay(app.screen.locator('video'));
-  expect(await getDecodeErrors(listFragmentPaths(devServer)[0])).toBe('');
+  expect(await getDecodeErrors(listVolumeFragmentPaths(devServer)[0])).toBe('');
 });
 
 test('8. Below 0.5 GB a red banner shows, recording stops and LIVE continues', async ({
@@ -145,12 +145,12 @@ test('8. Below 0.5 GB a red banner shows, recording stops and LIVE continues', a
 
   expect(await hasRedBackground(app.getBanner('Storage is full'))).toBe(true);
   await expect(app.getText('REC')).toBeHidden();
-  const [fragmentPath] = listFragmentPaths(devServer);
+  const [fragmentPath] = listVolumeFragmentPaths(devServer);
   const finalFrameCount = (await readPackets(fragmentPath, 'video')).length;
   await sleep(1000);
   await expectFileToGrow(getFirstStreamPath(dataDirectory));
   await expect(app.getText('LIVE')).toBeVisible();
-  expect(listFragmentPaths(devServer)).toEqual([fragmentPath]);
+  expect(listVolumeFragmentPaths(devServer)).toEqual([fragmentPath]);
   expect(await readPackets(fragmentPath, 'video')).toHaveLength(finalFrameCount);
   expect(await getDecodeErrors(fragmentPath)).toBe('');
 });
@@ -183,7 +183,7 @@ test('10. The recording and the stream show a ticking timestamp and AC 45 · PS 
   await app.stopBroadcast();
 
   const [streamPath] = await ingest.waitForSavedStreams();
-  for (const mediaPath of [listFragmentPaths(devServer)[0], streamPath]) {
+  for (const mediaPath of [listVolumeFragmentPaths(devServer)[0], streamPath]) {
     const texts = await readOverlayTexts(mediaPath, [1, 4]);
     // OCR misreads the middle dot and can omit a space.
     const overlay = expect.stringMatching(
@@ -224,12 +224,12 @@ test('12. Removing the SD card shows a notice and moves recording to internal st
   await app.screen.getByRole('radio', { name: 'SD card' }).click();
   await app.saveSetup();
   await app.startBroadcast();
-  expect(listFragmentPaths(devServer, 'sd')).toHaveLength(1);
-  expect(listFragmentPaths(devServer, 'internal')).toHaveLength(0);
+  expect(listVolumeFragmentPaths(devServer, 'sd')).toHaveLength(1);
+  expect(listVolumeFragmentPaths(devServer, 'internal')).toHaveLength(0);
 
   await devPage.setSwitch('SD card inserted', false);
 
   await expect(app.getText('SD card removed')).toBeVisible();
-  await expect.poll(() => listFragmentPaths(devServer, 'internal')).toHaveLength(1);
-  await expectFileToGrow(listFragmentPaths(devServer, 'internal')[0]);
+  await expect.poll(() => listVolumeFragmentPaths(devServer, 'internal')).toHaveLength(1);
+  await expectFileToGrow(listVolumeFragmentPaths(devServer, 'internal')[0]);
 });

@@ -1,10 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
-import os from 'node:os';
+import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
-import { PROJECT_DIRECTORY, runExpo } from '../support/expo-cli';
+import { runExpo } from '../support/expo-cli';
+import { PROJECT_DIRECTORY } from '../support/project-directory';
+import { createTemporaryDirectory, removeDirectory } from '../support/temporary-directory';
 
 const SHELL_SOURCE_DIRECTORY = path.join(
   PROJECT_DIRECTORY,
@@ -34,7 +35,7 @@ describe('expo prebuild', () => {
     );
 
   beforeAll(async () => {
-    projectCopy = mkdtempSync(path.join(os.tmpdir(), 'webcast-'));
+    projectCopy = createTemporaryDirectory();
     for (const name of ['app.json', 'package.json', 'assets', 'modules/webcast/plugin']) {
       cpSync(path.join(PROJECT_DIRECTORY, name), path.join(projectCopy, name), { recursive: true });
     }
@@ -53,7 +54,7 @@ describe('expo prebuild', () => {
     application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
   });
 
-  afterAll(() => rmSync(projectCopy, { recursive: true, force: true }));
+  afterAll(() => removeDirectory(projectCopy));
 
   test('requests only the permissions that the app uses', () => {
     const names = listPermissions().map((attributes) => attributes['android:name']);

@@ -1,8 +1,5 @@
 /** Checks each message of a running engine against its TypeScript type, field for field. */
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 
 import { openClip } from '../../dev/booth/clip';
 import { ClockDriver } from '../../dev/booth/clock-driver';
@@ -15,6 +12,7 @@ import { matchesShape } from '../support/contract/shape';
 import { readSources } from '../support/contract/sources';
 import { type MethodShape, readTypeScriptContract } from '../support/contract/typescript-contract';
 import { createClip } from '../support/media';
+import { createTemporaryDirectory, removeDirectory } from '../support/temporary-directory';
 import { waitUntil } from '../support/wait-until';
 
 const { EngineCommands, EngineEvents } = readTypeScriptContract(readSources());
@@ -74,8 +72,8 @@ async function runSession(directory: string) {
 }
 
 beforeAll(async () => {
-  const directory = mkdtempSync(path.join(os.tmpdir(), 'webcast-'));
-  cleanups.push(() => rmSync(directory, { recursive: true, force: true }));
+  const directory = createTemporaryDirectory();
+  cleanups.push(() => removeDirectory(directory));
   const commandSamples = await createCommandSamples(directory);
   cleanups.push(commandSamples.closeServers);
   samples = commandSamples.samples;

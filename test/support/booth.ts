@@ -5,9 +5,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { PROJECT_DIRECTORY } from './project-directory';
 import { waitUntil } from './wait-until';
-
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
 /** A line of standard output, with the `performance.now()` of its arrival. */
 export interface BoothEvent {

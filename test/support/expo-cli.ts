@@ -1,8 +1,7 @@
 import { execFile } from 'node:child_process';
-import path from 'node:path';
 import { promisify } from 'node:util';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { PROJECT_DIRECTORY } from './project-directory';
 
 /** Runs Expo's CLI offline, and without the NODE_ENV that Jest sets. */
 export async function runExpo(args: string[], workingDirectory = PROJECT_DIRECTORY) {

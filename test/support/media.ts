@@ -5,8 +5,9 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { findProgram } from '../../dev/prerequisites';
+import { PROJECT_DIRECTORY } from './project-directory';
 
-const CLIP_DIRECTORY = path.resolve(__dirname, '../../target/clips');
+const CLIP_DIRECTORY = path.join(PROJECT_DIRECTORY, 'target/clips');
 const TIMESCALE = 90_000;
 const KEEP_TIMESTAMPS = ['-enc_time_base:v', `1/${TIMESCALE}`, '-fps_mode', 'passthrough'];
 

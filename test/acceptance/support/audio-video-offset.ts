@@ -1,7 +1,5 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { LAMP } from '../../../dev/phone/scene/ballot-signal';
+import { runProgram } from '../../support/media';
 
 const LIT_LUMA = 150;
 const BEEP_LEVEL_DB = -30;
@@ -42,8 +40,8 @@ async function findOnsets(
   filterArgs: string[],
   threshold: number,
 ): Promise<Onset[]> {
-  const args = ['-v', 'error', '-copyts', '-i', mediaPath, ...filterArgs, '-f', 'null', '-'];
-  const { stdout } = await promisify(execFile)('ffmpeg', args);
+  const args = ['-copyts', '-i', mediaPath, ...filterArgs, '-f', 'null', '-'];
+  const { stdout } = await runProgram('ffmpeg', args);
   const frames = [...stdout.matchAll(/pts_time:(\S+)\s+\S+=(\S+)/g)].map(([, timeSec, value]) => ({
     timeSec: Number(timeSec),
     isOn: Number(value) > threshold,

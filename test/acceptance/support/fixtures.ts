@@ -1,11 +1,10 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { test as baseTest, expect } from '@playwright/test';
 
 import { type Ingest, startIngest } from '../../../dev/ingest/ingest';
 import { type DevServer, startDevServer } from '../../../dev/server/dev-server';
+import { withTemporaryDirectory } from '../../support/temporary-directory';
 import { App } from './app';
 import { DevPage } from './dev-page';
 
@@ -21,9 +20,7 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
   async dataDirectory({}, provideFixture) {
-    const directory = await mkdtemp(path.join(tmpdir(), 'webcast-acceptance-'));
-    await provideFixture(directory);
-    await rm(directory, { recursive: true, maxRetries: 3 });
+    await withTemporaryDirectory(provideFixture);
   },
 
   async ingest({ dataDirectory }, provideFixture) {

@@ -1,18 +1,15 @@
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
 import type { DevServer } from '../../../dev/server/dev-server';
+import { listFragmentPaths } from '../../support/booth';
 
 /** The paths of a volume's fragments, oldest first. */
-export function listFragmentPaths(devServer: DevServer, volume: 'internal' | 'sd' = 'internal') {
+export function listVolumeFragmentPaths(devServer: DevServer, volume: 'internal' | 'sd' = 'internal') {
   const directory = path.join(devServer.storageDirectory, volume);
-  if (!existsSync(directory)) return [];
-  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter((name) => name.endsWith('.mp4'))
-    .map((name) => path.join(directory, name))
-    .sort();
+  return existsSync(directory) ? listFragmentPaths(directory) : [];
 }
 
 /** The file to which the `ingest` fixture saves the first stream, while it receives it. */

@@ -1,9 +1,8 @@
-import { mkdtempSync, realpathSync, rmSync } from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 
 import { type BoothFlags, type BoothProcess, spawnBooth } from '../../support/booth';
 import { createClip, readPackets } from '../../support/media';
+import { createTemporaryDirectory, removeDirectory } from '../../support/temporary-directory';
 
 export const FRAME_RATE = 30;
 
@@ -30,13 +29,13 @@ export function setUpBoothFixture() {
 
   beforeEach(async () => {
     fixture.clipPath = await createClip({ bFrameCount: 2 });
-    fixture.directory = realpathSync(mkdtempSync(path.join(os.tmpdir(), 'webcast-')));
+    fixture.directory = createTemporaryDirectory();
     fixture.dataDirectory = path.join(fixture.directory, 'data');
   });
 
   afterEach(async () => {
     await Promise.all(booths.splice(0).map((booth) => booth.stop('SIGKILL')));
-    rmSync(fixture.directory, { recursive: true });
+    removeDirectory(fixture.directory);
   });
 
   return fixture;

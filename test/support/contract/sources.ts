@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export const MODULE_DIRECTORY = path.resolve(__dirname, '../../../modules/webcast');
+import { PROJECT_DIRECTORY } from '../project-directory';
+
+export const MODULE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/webcast');
 
 /** File contents by path relative to the module, with forward slashes. */
 export type Sources = Record<string, string>;

@@ -1,12 +1,11 @@
 import { spawnSync } from 'node:child_process';
-import path from 'node:path';
 
 import { formatFingerprint } from '../../../src/hand-over/files/fingerprint';
 import { parseFingerprint } from '../../../tools/verify/fingerprint-argument';
+import { PROJECT_DIRECTORY } from '../../support/project-directory';
 import { recordDay } from '../hand-over/day-fixtures';
 import { copyHandOver } from './verify-fixtures';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
 const DIGITS = '0123456789abcdef0123456789abcdef';
 
 function runCommand(workingDirectory: string, args: string[]) {

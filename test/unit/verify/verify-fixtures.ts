@@ -1,21 +1,20 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 
 import { verifyDirectory } from '../../../tools/verify/verify-directory';
 import type { FakeApplication } from '../../support/fake-application';
+import { createTemporaryDirectory, removeDirectory } from '../../support/temporary-directory';
 import { copyPhoneFiles, listLatestFragments, prepareLatestDay } from '../hand-over/day-fixtures';
 
 const temporaryDirectories: string[] = [];
 
 afterEach(() => {
-  for (const directory of temporaryDirectories.splice(0)) rmSync(directory, { recursive: true });
+  for (const directory of temporaryDirectories.splice(0)) removeDirectory(directory);
 });
 
 /** Prepares the latest day and copies the whole phone to a new directory. */
 export async function copyHandOver(app: FakeApplication) {
   const { directory, fingerprint } = await prepareLatestDay(app);
-  const root = mkdtempSync(path.join(os.tmpdir(), 'webcast-verify-'));
+  const root = createTemporaryDirectory();
   temporaryDirectories.push(root);
   copyPhoneFiles(app, root);
   return {

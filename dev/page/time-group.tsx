@@ -1,18 +1,17 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 
 import { sendPhoneCommand } from '../phone/phone-commands';
 import { useSystemState } from '../phone/system-state';
 import { Group } from './controls';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 const FAST_FORWARD_MINUTES = [1, 10, 25];
 
 export function TimeGroup(): ReactNode {
   const remainingMinutes = useSystemState((state) =>
-    Math.ceil(state.fastForwardRemainingMs / MINUTE_MS),
+    Math.ceil(state.fastForwardRemainingMs / millisecondsInMinute),
   );
-  const offsetMinutes = useSystemState((state) => Math.round(state.clockOffsetMs / MINUTE_MS));
+  const offsetMinutes = useSystemState((state) => Math.round(state.clockOffsetMs / millisecondsInMinute));
 
   return (
     <Group title="Time">
@@ -26,7 +25,7 @@ export function TimeGroup(): ReactNode {
             key={minutes}
             aria-label={`Fast-forward ${minutes} min`}
             onClick={() =>
-              sendPhoneCommand({ name: 'fastForward', durationMs: minutes * MINUTE_MS })
+              sendPhoneCommand({ name: 'fastForward', durationMs: minutes * millisecondsInMinute })
             }
           >
             {minutes} min
@@ -38,8 +37,8 @@ export function TimeGroup(): ReactNode {
         <output>{formatOffset(offsetMinutes)}</output>
       </label>
       <div className="buttons">
-        <button onClick={() => shiftClock(-HOUR_MS)}>−1 h</button>
-        <button onClick={() => shiftClock(HOUR_MS)}>+1 h</button>
+        <button onClick={() => shiftClock(-millisecondsInHour)}>−1 h</button>
+        <button onClick={() => shiftClock(millisecondsInHour)}>+1 h</button>
         <button onClick={() => shiftClock(-useSystemState.getState().clockOffsetMs)}>Now</button>
       </div>
     </Group>

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Session } from '../../session/types';
@@ -6,13 +7,12 @@ import { formatFileNamePrefix } from '../../setup/overlay';
 /** The sessions of one booth day, in the order in which they ran. */
 export type SessionGroup = [Session, ...Session[]];
 
-const MS_PER_HOUR = 3_600_000;
 
 // Limits for continuing a day on a later date. A trial that ends by midnight is more than five
 // hours before the poll's start at 05:30.
-const MAX_PAUSE_AFTER_CRASH_MS = 4 * MS_PER_HOUR;
-const MAX_PAUSE_AFTER_STOP_MS = MS_PER_HOUR;
-const MAX_DAY_DURATION_MS = 24 * MS_PER_HOUR;
+const MAX_PAUSE_AFTER_CRASH_MS = 4 * millisecondsInHour;
+const MAX_PAUSE_AFTER_STOP_MS = millisecondsInHour;
+const MAX_DAY_DURATION_MS = 24 * millisecondsInHour;
 
 /** `sessions` must be in the order in which they ran. */
 export function groupSessionsByDay(sessions: Session[]): SessionGroup[] {

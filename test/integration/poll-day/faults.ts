@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { startIngest } from '../../../dev/ingest/ingest';
 import { KEY_FRAME_INTERVAL_SEC, METRICS_INTERVAL_MS } from '../../../src/session/constants';
 import { waitUntil } from '../../support/wait-until';
@@ -14,7 +16,6 @@ export interface Fault {
   maxDurationMs: number;
 }
 
-const MINUTE_MS = 60_000;
 /** The most footage that a kill, or a write error with nowhere else to write, may cost. */
 const MAX_LOSS_MS = 250;
 /** After space is freed: one reading of the free space, one key frame, and 0.5 s of scheduling. */
@@ -25,14 +26,14 @@ const CATCH_UP_MS = 2000;
 const THROTTLED_UPLOAD_KBPS = 1000;
 
 export const FAULTS = {
-  outage: { begin: beginOutage, maxDurationMs: 20 * MINUTE_MS },
-  throttling: { begin: beginThrottling, maxDurationMs: 30 * MINUTE_MS },
-  serverRestart: { begin: stopServer, maxDurationMs: 5 * MINUTE_MS },
+  outage: { begin: beginOutage, maxDurationMs: 20 * millisecondsInMinute },
+  throttling: { begin: beginThrottling, maxDurationMs: 30 * millisecondsInMinute },
+  serverRestart: { begin: stopServer, maxDurationMs: 5 * millisecondsInMinute },
   kill: { begin: killAndRelaunch, maxDurationMs: 0 },
   stalledDisk: { begin: stallDisk, maxDurationMs: 30_000 },
-  fullDisk: { begin: fillDisk, maxDurationMs: 10 * MINUTE_MS },
-  removedCard: { begin: removeCard, maxDurationMs: 30 * MINUTE_MS },
-  clockChange: { begin: changeClock, maxDurationMs: 30 * MINUTE_MS },
+  fullDisk: { begin: fillDisk, maxDurationMs: 10 * millisecondsInMinute },
+  removedCard: { begin: removeCard, maxDurationMs: 30 * millisecondsInMinute },
+  clockChange: { begin: changeClock, maxDurationMs: 30 * millisecondsInMinute },
 } satisfies Record<string, Fault>;
 
 export type FaultName = keyof typeof FAULTS;
@@ -120,7 +121,7 @@ async function changeClock(simulation: Simulation, getRandom: () => number): Pro
     sessionLog.clockChangeCount++;
   }
   // A multiple of the fragment duration makes file names repeat.
-  const jumpMs = Math.sign(getRandom() - 0.5) * Math.ceil(getRandom() * 6) * 10 * MINUTE_MS;
+  const jumpMs = Math.sign(getRandom() - 0.5) * Math.ceil(getRandom() * 6) * 10 * millisecondsInMinute;
   moveClock(jumpMs);
   return () => moveClock(-jumpMs);
 }

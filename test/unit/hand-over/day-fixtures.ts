@@ -2,6 +2,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import {
   type FakeApplication,
   flushPromises,
@@ -10,8 +12,6 @@ import {
 } from '../../support/fake-application';
 import { INTERNAL_VOLUME, SD_VOLUME } from '../../support/fake-services';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 /** Advances a running session by one long `metrics` interval. */
 export async function advanceSession({ engine }: FakeApplication, durationMs: number) {
@@ -34,7 +34,7 @@ export async function startSession(app: FakeApplication) {
 }
 
 /** Records a whole session of two fragments. */
-export async function recordSession(app: FakeApplication, durationMs = 20 * MINUTE_MS) {
+export async function recordSession(app: FakeApplication, durationMs = 20 * millisecondsInMinute) {
   await startSession(app);
   await advanceSession(app, durationMs / 2);
   openFragment(app);

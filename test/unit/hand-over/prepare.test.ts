@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import Papa from 'papaparse';
 
 import {
@@ -9,7 +10,6 @@ import {
 import { INTERNAL_VOLUME, SD_VOLUME } from '../../support/fake-services';
 import {
   getLatestDay,
-  HOUR_MS,
   listLatestFragments,
   prepareLatestDay,
   recordDay,
@@ -45,7 +45,7 @@ test('a day with a running session is refused', async () => {
 test('an unchanged day keeps its version and fingerprint, later and in another language', async () => {
   const app = await recordDay();
   const { fingerprint, preparedAt } = await prepareLatestDay(app);
-  app.clock.advanceTime(HOUR_MS);
+  app.clock.advanceTime(millisecondsInHour);
   app.services.getLanguageTags = () => ['hi-IN'];
   expect(await prepareLatestDay(await relaunchAfterKill(app))).toMatchObject({
     version: 1,

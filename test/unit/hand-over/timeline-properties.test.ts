@@ -1,8 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import * as fc from 'fast-check';
 
 import { findInterval } from '../../../src/hand-over/timeline/intervals';
 import { flushPromises, startLiveSession } from '../../support/fake-application';
-import { advanceSession, getLatestDay, MINUTE_MS, resumeAfterKill } from './day-fixtures';
+import { advanceSession, getLatestDay, resumeAfterKill } from './day-fixtures';
 
 const actions = fc.array(fc.constantFrom('toggleLink', 'kill', 'setClockForward', 'setClockBack'));
 
@@ -12,26 +13,26 @@ test('the timeline gives the true state of every minute under any outages, kills
     const expectedStates = [];
     for (const action of actionNames) {
       if (action === 'kill') {
-        app = await resumeAfterKill(app, MINUTE_MS);
+        app = await resumeAfterKill(app, millisecondsInMinute);
         expectedStates.push('nothingCaptured');
       } else if (action === 'toggleLink') {
         if (app.engine.status.linkState === 'live') app.engine.failConnection('connectionLost');
         else app.engine.acceptConnection();
       } else {
-        app.clock.wallTimeMs += (action === 'setClockForward' ? 20 : -20) * MINUTE_MS;
+        app.clock.wallTimeMs += (action === 'setClockForward' ? 20 : -20) * millisecondsInMinute;
       }
       await flushPromises();
       expectedStates.push(app.engine.status.linkState === 'live' ? 'live' : 'recordingOnly');
-      await advanceSession(app, MINUTE_MS);
+      await advanceSession(app, millisecondsInMinute);
     }
     await app.session.stopSession();
 
     const { segments, end } = getLatestDay(app);
     const states = expectedStates.map(
-      (_, index) => findInterval(segments, index * MINUTE_MS)?.state,
+      (_, index) => findInterval(segments, index * millisecondsInMinute)?.state,
     );
     expect(states).toEqual(expectedStates);
-    expect(end.offsetMs).toBe(expectedStates.length * MINUTE_MS);
+    expect(end.offsetMs).toBe(expectedStates.length * millisecondsInMinute);
   });
   await fc.assert(property, { seed: 1, numRuns: 40 });
 });

@@ -1,3 +1,5 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import { layOutBars } from '../../../src/hand-over/timeline/bars';
 import { findFragmentAt, getWallTimeMs } from '../../../src/hand-over/timeline/moments';
 import {
@@ -9,9 +11,7 @@ import {
 import {
   advanceSession,
   getLatestDay,
-  HOUR_MS,
   listLatestFragments,
-  MINUTE_MS,
   recordDay,
   recordSession,
   resumeAfterKill,
@@ -20,8 +20,8 @@ import {
 /** Each break as its start and end in minutes, its scope and its causes. */
 const listBreaks = (app: FakeApplication) =>
   getLatestDay(app).breaks.map(({ start, end, scope, causes }) => [
-    start.offsetMs / MINUTE_MS,
-    end.offsetMs / MINUTE_MS,
+    start.offsetMs / millisecondsInMinute,
+    end.offsetMs / millisecondsInMinute,
     scope,
     ...causes,
   ]);
@@ -30,7 +30,7 @@ const listStates = (app: FakeApplication) => getLatestDay(app).segments.map(({ s
 
 async function startTenLiveMinutes() {
   const app = await startLiveSession();
-  await advanceSession(app, 10 * MINUTE_MS);
+  await advanceSession(app, 10 * millisecondsInMinute);
   return app;
 }
 
@@ -49,28 +49,28 @@ test('the seconds before the first connection are no break and cost no uptime', 
   const app = await startRecordingSession();
   await advanceSession(app, 2000);
   app.engine.acceptConnection();
-  await stopAfter(app, MINUTE_MS);
+  await stopAfter(app, millisecondsInMinute);
   expect(getLatestDay(app)).toMatchObject({ breaks: [], uptimePct: 100, recordedPct: 100 });
 });
 
 test('a server that is never reached gives one break over the whole day', async () => {
   const app = await startRecordingSession();
   app.engine.failConnection('unreachable');
-  await stopAfter(app, MINUTE_MS);
+  await stopAfter(app, millisecondsInMinute);
   expect(listBreaks(app)).toEqual([[0, 1, 'stream', 'unreachable']]);
 });
 
 test('an outage lowers the uptime but not the recorded share', async () => {
   const app = await startTenLiveMinutes();
-  await interruptStream(app, 5 * MINUTE_MS);
-  await stopAfter(app, 5 * MINUTE_MS);
+  await interruptStream(app, 5 * millisecondsInMinute);
+  await stopAfter(app, 5 * millisecondsInMinute);
   expect(listStates(app)).toEqual(['live', 'recordingOnly', 'live']);
   expect(getLatestDay(app)).toMatchObject({ uptimePct: 75, recordedPct: 100 });
 });
 
 test('a kill and a resume give one break in both stream and recording', async () => {
-  const app = await resumeAfterKill(await startTenLiveMinutes(), 3 * MINUTE_MS);
-  await stopAfter(app, MINUTE_MS);
+  const app = await resumeAfterKill(await startTenLiveMinutes(), 3 * millisecondsInMinute);
+  await stopAfter(app, millisecondsInMinute);
   expect(listBreaks(app)).toEqual([[10, 13, 'streamAndRecording', 'crashed']]);
   expect(listStates(app)).toEqual(['live', 'nothingCaptured', 'live']);
 });
@@ -78,9 +78,9 @@ test('a kill and a resume give one break in both stream and recording', async ()
 test('a kill during an outage extends the stream break and starts a recording break', async () => {
   const killedApp = await startTenLiveMinutes();
   killedApp.engine.failConnection('timeout');
-  await advanceSession(killedApp, 2 * MINUTE_MS);
-  const app = await resumeAfterKill(killedApp, 3 * MINUTE_MS);
-  await stopAfter(app, MINUTE_MS);
+  await advanceSession(killedApp, 2 * millisecondsInMinute);
+  const app = await resumeAfterKill(killedApp, 3 * millisecondsInMinute);
+  await stopAfter(app, millisecondsInMinute);
   expect(listBreaks(app)).toEqual([
     [10, 15, 'stream', 'timeout', 'crashed'],
     [12, 15, 'recording', 'crashed'],
@@ -90,7 +90,7 @@ test('a kill during an outage extends the stream break and starts a recording br
 test('a failed recording under a live stream is shown as live only', async () => {
   const app = await startTenLiveMinutes();
   app.engine.failWrite();
-  await stopAfter(app, MINUTE_MS);
+  await stopAfter(app, millisecondsInMinute);
   expect(listBreaks(app)).toEqual([[10, 11, 'recording', 'writeFailed']]);
   expect(listStates(app)).toEqual(['live', 'liveOnly']);
 });
@@ -99,14 +99,14 @@ describe('a break from a stalled disk starts at the last written frame', () => {
   async function stallUntilOverflow() {
     const app = await startTenLiveMinutes();
     app.engine.updateStatus({ recording: false });
-    await advanceSession(app, 3 * MINUTE_MS);
+    await advanceSession(app, 3 * millisecondsInMinute);
     app.engine.reportOverflow();
     return app;
   }
 
   test('if Stop discards the queued frames', async () => {
     const app = await stallUntilOverflow();
-    await stopAfter(app, MINUTE_MS);
+    await stopAfter(app, millisecondsInMinute);
     expect(listBreaks(app)).toEqual([[10, 14, 'recording', 'overflow']]);
   });
 
@@ -119,7 +119,7 @@ describe('a break from a stalled disk starts at the last written frame', () => {
 test('time without a picture is not live', async () => {
   const app = await startTenLiveMinutes();
   app.engine.updateStatus({ videoActive: false });
-  await stopAfter(app, MINUTE_MS);
+  await stopAfter(app, millisecondsInMinute);
   expect(getLatestDay(app).breaks).toMatchObject([{ scope: 'video', causes: ['videoLost'] }]);
   expect(listStates(app)).toEqual(['live', 'nothingCaptured']);
 });
@@ -132,39 +132,39 @@ test('a day with streaming off has no uptime and no stream break', async () => {
 test('a clock change during an outage does not change its duration', async () => {
   const app = await startTenLiveMinutes();
   app.engine.failConnection('timeout');
-  app.clock.wallTimeMs -= HOUR_MS;
-  await stopAfter(app, 5 * MINUTE_MS);
+  app.clock.wallTimeMs -= millisecondsInHour;
+  await stopAfter(app, 5 * millisecondsInMinute);
   expect(listBreaks(app)).toEqual([[10, 15, 'stream', 'timeout']]);
 });
 
 test('times after a clock change follow the new clock, as the overlay does', async () => {
   const app = await startTenLiveMinutes();
-  app.clock.wallTimeMs += HOUR_MS;
-  await advanceSession(app, MINUTE_MS);
-  await stopAfter(app, 9 * MINUTE_MS);
-  expect(new Date(getWallTimeMs(getLatestDay(app), 15 * MINUTE_MS))).toEqual(
+  app.clock.wallTimeMs += millisecondsInHour;
+  await advanceSession(app, millisecondsInMinute);
+  await stopAfter(app, 9 * millisecondsInMinute);
+  expect(new Date(getWallTimeMs(getLatestDay(app), 15 * millisecondsInMinute))).toEqual(
     new Date(2026, 3, 23, 8, 15),
   );
 });
 
 test('a clock that a reboot reset and the network then corrected gives the true pause', async () => {
-  const resetMs = 1000 * HOUR_MS;
-  const app = await resumeAfterKill(await startTenLiveMinutes(), 3 * MINUTE_MS - resetMs);
+  const resetMs = 1000 * millisecondsInHour;
+  const app = await resumeAfterKill(await startTenLiveMinutes(), 3 * millisecondsInMinute - resetMs);
   app.clock.wallTimeMs += resetMs;
-  await stopAfter(app, MINUTE_MS);
+  await stopAfter(app, millisecondsInMinute);
   expect(listBreaks(app)).toEqual([[10, 13, 'streamAndRecording', 'crashed']]);
 });
 
 test('a pause across a clock that stays reset is listed as of unknown duration', async () => {
-  const app = await resumeAfterKill(await startTenLiveMinutes(), -1000 * HOUR_MS);
-  await stopAfter(app, MINUTE_MS);
+  const app = await resumeAfterKill(await startTenLiveMinutes(), -1000 * millisecondsInHour);
+  await stopAfter(app, millisecondsInMinute);
   expect(listBreaks(app)).toEqual([[10, 10, 'streamAndRecording', 'crashed', 'clockSetBack']]);
 });
 
 test('a six-second break in a 21-hour day shows in the chart and in the uptime', async () => {
   const app = await startTenLiveMinutes();
   await interruptStream(app, 6000);
-  await stopAfter(app, 21 * HOUR_MS);
+  await stopAfter(app, 21 * millisecondsInHour);
   const day = getLatestDay(app);
   expect(layOutBars(day).map(({ state }) => state)).toEqual(['live', 'recordingOnly', 'live']);
   expect(day.uptimePct).toBe(99.9);
@@ -172,7 +172,7 @@ test('a six-second break in a 21-hour day shows in the chart and in the uptime',
 
 test('a moment gives its fragment and the position in it', async () => {
   const app = await recordDay();
-  expect(findFragmentAt(getLatestDay(app), 12 * MINUTE_MS)).toEqual({
+  expect(findFragmentAt(getLatestDay(app), 12 * millisecondsInMinute)).toEqual({
     fragment: listLatestFragments(app)[1],
     positionSec: 120,
   });
@@ -181,7 +181,7 @@ test('a moment gives its fragment and the position in it', async () => {
 test('a moment of a deleted fragment gives no other fragment', async () => {
   const app = await recordDay();
   await app.recordings.deleteFragment(listLatestFragments(app)[1].id);
-  expect(findFragmentAt(getLatestDay(app), 12 * MINUTE_MS)).toBeNull();
+  expect(findFragmentAt(getLatestDay(app), 12 * millisecondsInMinute)).toBeNull();
 });
 
 test('a day that runs past midnight is listed under both dates', async () => {

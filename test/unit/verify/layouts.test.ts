@@ -2,10 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { SETUP_INPUT } from '../../support/fake-application';
 import { SD_VOLUME } from '../../support/fake-services';
 import {
-  HOUR_MS,
   listLatestFragments,
   prepareLatestDay,
   recordDay,
@@ -97,7 +98,7 @@ describe('a day on an SD card that has become read-only', () => {
 });
 
 test.each([
-  ['a trial on the date before', 24 * HOUR_MS, '112'],
+  ['a trial on the date before', 24 * millisecondsInHour, '112'],
   ['another booth on the same date', 0, '113'],
 ])('footage of %s is noted and is no problem', async (_, pauseMs, psNumber) => {
   const app = await recordDay();

@@ -9,7 +9,7 @@ export interface IngestLinkConditions {
   uploadKbps: number | null;
 }
 
-export interface IngestLink {
+interface IngestLink {
   port: number;
   /** Calls must not overlap. */
   setConditions(conditions: IngestLinkConditions): Promise<void>;

@@ -16,7 +16,7 @@ import { saveStreams } from './stream-saver';
 
 export type IngestConditions = IngestLinkConditions & AccessPolicy;
 
-export interface IngestOptions {
+interface IngestOptions {
   /** The TCP port for RTMP and the UDP port for SRT. 0, the default, takes free ports. */
   port?: number;
   /** If set, each accepted stream is saved there as an FLV file. */

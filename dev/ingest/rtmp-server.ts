@@ -16,7 +16,7 @@ export interface RtmpServerConfig {
 
 export type RtmpServerEvent = 'listening' | 'policyApplied' | 'connected';
 
-export interface RtmpServer {
+interface RtmpServer {
   port: number;
   /** Includes valid credentials. */
   publishUrl: string;

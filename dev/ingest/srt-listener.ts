@@ -12,7 +12,7 @@ import type { Credentials } from './credentials';
 
 const RESTART_DELAY_MS = 200;
 
-export interface SrtListener {
+interface SrtListener {
   port: number;
   close(): Promise<void>;
 }

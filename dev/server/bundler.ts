@@ -7,7 +7,7 @@ import getPort from 'get-port';
 
 import { LOOPBACK_ADDRESS } from '../network/link-model';
 
-export interface Bundler {
+interface Bundler {
   url: string;
   exitCode: Promise<number | null>;
   /** Resolves when the page's bundle is built, so that the first visit does not wait for it. */

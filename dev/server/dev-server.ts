@@ -14,7 +14,7 @@ import { isTrustedRequest } from './origin-check';
 import { createPhoneSockets } from './phone-sockets';
 import { type DevConfig, ROUTES } from './routes';
 
-export interface DevServerOptions {
+interface DevServerOptions {
   /** 0 takes a free port. */
   port: number;
   /** An absolute path. */

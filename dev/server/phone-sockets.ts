@@ -12,7 +12,7 @@ import { ROUTES } from './routes';
 
 const CLOSE_NORMAL = 1000;
 
-export interface PhoneSockets {
+interface PhoneSockets {
   /** Returns false, and leaves `socket` alone, if the request is for another route. */
   handleUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer): boolean;
   /** The latest engine process, or null before the app's first launch. */

@@ -4,7 +4,7 @@ import { buildEndpoint, LINK_TIMEOUTS } from './endpoint';
 import { advanceLinkPlan, createLinkPlan, getAcceptedLoginForm, type LinkPlan } from './link-plan';
 import type { Credentials } from './login';
 
-export type ConnectionTestResult = { failure: LinkFailure } | { loginForm: LoginForm };
+type ConnectionTestResult = { failure: LinkFailure } | { loginForm: LoginForm };
 
 /** Tries the login forms that a session would try. `loginForm` is the known form, if any. */
 export function runConnectionTest(

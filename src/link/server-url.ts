@@ -2,7 +2,7 @@ import { decodePercentEncoding } from './percent-encoding';
 import { parseSrtOptions, type SrtOptionError, type SrtOptions } from './srt-options';
 
 /** The parts of a URL, each byte for byte. Concatenated in this order they give the URL. */
-export interface UrlParts {
+interface UrlParts {
   /** With its `://`. */
   scheme: string;
   /** With its `@`, or empty. */

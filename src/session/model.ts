@@ -20,7 +20,7 @@ export interface SessionConfig {
   resolution: Resolution;
 }
 
-export interface LinkModel {
+interface LinkModel {
   plan: LinkPlan;
   attemptId: number;
   /** True until the engine has answered the latest `connect`; its status is stale until then. */
@@ -44,7 +44,7 @@ export interface RecordingDirectories {
   fallbackDirectory: string | null;
 }
 
-export interface StorageModel {
+interface StorageModel {
   target: StorageTarget;
   volumes: Volume[];
   /** Each volume's writable directory: null if it has none, undefined before its first probe. */
@@ -55,7 +55,7 @@ export interface StorageModel {
   nextLowNoticeAtMonotonicMs: number;
 }
 
-export interface RecorderModel {
+interface RecorderModel {
   /** What the engine was last asked for, and when. Null while it is expected not to record. */
   request: (RecordingDirectories & { monotonicMs: number }) | null;
   active: boolean;
@@ -69,12 +69,12 @@ export interface RecorderModel {
   journaled: { recording: boolean; monotonicMs: number } | null;
 }
 
-export interface TrackModel {
+interface TrackModel {
   state: 'pending' | 'active' | 'lost';
   sinceMonotonicMs: number;
 }
 
-export interface CaptureModel {
+interface CaptureModel {
   phase: 'idle' | 'starting' | 'started' | 'failed';
   cameraSettings: CameraSettings;
   status: CaptureStatus;
@@ -82,7 +82,7 @@ export interface CaptureModel {
   audio: TrackModel;
 }
 
-export interface DeviceModel {
+interface DeviceModel {
   readings: DeviceReadings | null;
   wasPluggedIn: boolean;
   doNotDisturb: 'noAccess' | 'enabled' | 'failed';

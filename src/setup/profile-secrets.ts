@@ -4,7 +4,7 @@ import type { SecretStore } from '../services';
 import type { StreamProfile } from './types';
 
 /** The URL is among them because it may hold a login, a passphrase or the key. */
-export type ProfileSecrets = Pick<StreamProfile, 'serverUrl' | 'streamKey' | 'password'>;
+type ProfileSecrets = Pick<StreamProfile, 'serverUrl' | 'streamKey' | 'password'>;
 
 const SECRET_KEY = 'stream-profiles';
 

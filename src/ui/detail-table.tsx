@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { colors, spacing } from './theme';
 
-export interface Detail {
+interface Detail {
   label: string;
   value: string;
 }

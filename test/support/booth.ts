@@ -9,7 +9,7 @@ import { PROJECT_DIRECTORY } from './project-directory';
 import { waitUntil } from './wait-until';
 
 /** A line of standard output, with the `performance.now()` of its arrival. */
-export interface BoothEvent {
+interface BoothEvent {
   event: string;
   receivedAtMs: number;
   [field: string]: unknown;

@@ -17,7 +17,7 @@ import type {
 import { EventEmitter } from '../../src/event-emitter';
 import type { FakeClock } from './fake-clock';
 
-export interface FakeFile {
+interface FakeFile {
   sizeBytes: number;
   /** A recording of duration 0 is beyond repair. */
   durationMs: number;

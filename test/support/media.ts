@@ -11,7 +11,7 @@ const CLIP_DIRECTORY = path.join(PROJECT_DIRECTORY, 'target/clips');
 const TIMESCALE = 90_000;
 const KEEP_TIMESTAMPS = ['-enc_time_base:v', `1/${TIMESCALE}`, '-fps_mode', 'passthrough'];
 
-export interface ClipOptions {
+interface ClipOptions {
   bitrateKbps?: number;
   durationSec?: number;
   size?: string;
@@ -21,7 +21,7 @@ export interface ClipOptions {
   scene?: string;
 }
 
-export interface Packet {
+interface Packet {
   ptsSec: number;
   dtsSec: number;
   /** The byte offset in the file. */

@@ -10,7 +10,7 @@ import type { Manifest, ManifestEntry } from './manifest';
 import { hashFile } from './read-file';
 import { hasPart } from './select-manifests';
 
-export interface CheckContext {
+interface CheckContext {
   root: string;
   listing: DirectoryListing;
   /** All manifests that this run checks. */

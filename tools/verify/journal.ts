@@ -8,7 +8,7 @@ import type { DirectoryListing } from './list-files';
 import type { Manifest } from './manifest';
 import { readDocument } from './read-file';
 
-export interface JournalFile {
+interface JournalFile {
   /** `YYYY-MM-DD/HH/name.mp4`, or only the name of a deleted file. */
   file: string;
   status: JournalFileStatus;

@@ -5,7 +5,7 @@ import { listDayEntries } from '../timeline/booth-day';
 import type { BoothDay } from '../timeline/types';
 import type { FileStatus } from './file-status';
 
-export interface FootagePath {
+interface FootagePath {
   /** The `Recordings` directory. */
   rootDirectory: string;
   /** `YYYY-MM-DD`. */

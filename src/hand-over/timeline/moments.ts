@@ -2,7 +2,7 @@ import type { Fragment } from '../../recordings/types';
 import { findInterval } from './intervals';
 import type { BoothDay, DaySession, Moment } from './types';
 
-export interface FragmentPosition {
+interface FragmentPosition {
   fragment: Fragment;
   positionSec: number;
 }

@@ -11,7 +11,7 @@ import { AMPLE_FREE_BYTES, type Simulation } from './simulation';
 type BeginFault = (simulation: Simulation, getRandom: () => number) => Promise<EndFault | null>;
 export type EndFault = () => Promise<void> | void;
 
-export interface Fault {
+interface Fault {
   begin: BeginFault;
   maxDurationMs: number;
 }

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { getDecodeErrors, runProgram } from '../../support/media';
 import { type FrameNumber, parseFrameNumber, type Track } from './numbered-clip';
 
-export interface RecordedFrame extends FrameNumber {
+interface RecordedFrame extends FrameNumber {
   track: Track;
   /** Presentation time within the file. */
   positionMs: number;

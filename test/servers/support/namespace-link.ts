@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 
 import { findProgram } from '../../../dev/prerequisites';
 
-export interface NamespaceHost {
+interface NamespaceHost {
   address: string;
   /** Runs a command on this host. Its network interface is `eth0`. */
   commandPrefix: string[];
 }
 
-export interface NamespaceLink {
+interface NamespaceLink {
   client: NamespaceHost;
   server: NamespaceHost;
   /** While true, every packet is lost, a reset too, and neither side's sockets are told. */

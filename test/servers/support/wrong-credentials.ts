@@ -5,7 +5,7 @@ import { LIBSRT, MEDIAMTX_SRT, RTMP_TARGETS, type Target } from './targets';
 
 type Secret = 'key' | 'password' | 'passphrase';
 
-export const WRONG_SECRET = 'wr0ngSecretValue';
+const WRONG_SECRET = 'wr0ngSecretValue';
 
 /** Each secret that each server checks. Only libsrt says why it refuses. */
 export const REFUSAL_CASES: (Target & { secret: Secret; cause: LinkFailureCause })[] = [

@@ -6,7 +6,7 @@ import { MODULE_DIRECTORY, type Sources } from './sources';
 
 export type MethodShape = Extract<Shape, { kind: 'method' }>;
 
-export interface ContractInterface {
+interface ContractInterface {
   fileName: string;
   members: Record<string, Shape>;
 }

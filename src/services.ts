@@ -16,7 +16,7 @@ export interface PermissionService {
   requestPermission(name: PermissionName): Promise<void>;
 }
 
-/** The app's one interface to the world. Each entry point hands in its own. */
+/** The app's external dependencies. Each entry point injects its own implementations. */
 export interface Services {
   engine: Engine;
   device: Device;

@@ -3,7 +3,7 @@ import type { LinkProxy, LinkProxyOptions } from '../network/link-model';
 export interface IngestLinkConditions {
   /** False resets open connections and refuses new ones, as a phone without a network does. */
   reachable: boolean;
-  /** True accepts connections but passes no data, as a frozen server does. */
+  /** True accepts connections but passes no data, as a stalled server does. */
   paused: boolean;
   /** Null is unlimited. */
   uploadKbps: number | null;

@@ -20,7 +20,7 @@ export function checkHostMessage(message: Buffer, rootDirectory: string): void {
   const type = MESSAGE_TYPES[message.readUInt8(0)];
   if (type === undefined) throw new Error(`Unknown host message type ${message[0]}.`);
 
-  // The engine reads a byte stream, in which surplus bytes would be a second, unchecked message.
+  // The engine reads a byte stream, in which trailing bytes would be a second, unchecked message.
   const headerBytes = 1 + NUMBER_COUNTS[type] * NUMBER_BYTES;
   const payloadBytes = type === 'clock' ? 0 : message.readDoubleBE(headerBytes - NUMBER_BYTES);
   if (message.length !== headerBytes + payloadBytes) {

@@ -24,7 +24,7 @@ export function createLinkPlan(profile: Credentials & Pick<StreamProfile, 'login
 }
 
 /**
- * `retryAtOnce` means that `failure` is no verdict on the credentials, because they were not sent:
+ * `retryAtOnce` means that `failure` is not a rejection of the credentials, which were not sent:
  * the caller neither shows nor counts it.
  */
 export function advanceLinkPlan(

@@ -2,7 +2,7 @@ import type { Credentials } from './login';
 import { decodePercentEncoding } from './percent-encoding';
 import type { ServerAddress } from './server-url';
 
-/** Redacting a shorter part of a key, such as the `1` of `?v=1`, would garble a server's message. */
+/** Redacting a shorter part of a key, such as the `1` of `?v=1`, would corrupt a server's message. */
 const MIN_SECRET_PART_LENGTH = 6;
 
 /** Lists each form in which a server may echo a secret, longest first. */

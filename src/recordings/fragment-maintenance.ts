@@ -11,7 +11,7 @@ import type { Fragment } from './types';
 export async function repairFragment(services: Services, fragment: Fragment): Promise<void> {
   const { engine, database } = services;
   const { id, path, continuedAtMs } = fragment;
-  const result = (await fileExists(services, path))
+  const result = (await isFilePresent(services, path))
     ? await engine.executeCommand('repairFragment', { path, continuedAtMs })
     : { playable: false, modified: false, durationMs: 0, sizeBytes: 0 };
   // The operator may have deleted the fragment in the meantime.
@@ -75,7 +75,7 @@ function saveRepairResult(
   });
 }
 
-async function fileExists({ engine }: Services, path: string): Promise<boolean> {
+async function isFilePresent({ engine }: Services, path: string): Promise<boolean> {
   const directory = getParentDirectory(path);
   const { files } = await engine.executeCommand('listRecordings', { directory });
   return files.some((file) => file.path === path);

@@ -6,7 +6,7 @@ import { INACTIVITY_TIMEOUT_MS } from './constants';
 import { saveSession } from './session-repository';
 import type { Session } from './types';
 
-/** Ends, at its last sign of life, a session whose process died. Call it after the repairs. */
+/** Ends, at its last known activity, a session whose process died. Call it after the repairs. */
 export function closeInterruptedSession(
   database: Database,
   session: Session,

@@ -30,7 +30,7 @@ export class CommandExecutor {
   readonly notices = new EventEmitter<{ notice: Notice }>();
   private readonly writer: SessionWriter;
 
-  // One queue per resource: a stop never overtakes its start, and a hung call blocks no other.
+  // One queue per resource: a stop never overtakes its start, and a stalled call blocks no other.
   private readonly captureQueue = new TaskQueue();
   private readonly serviceQueue = new TaskQueue();
   private readonly pinningQueue = new TaskQueue();

@@ -70,7 +70,7 @@ function findUrlError(serverUrl: string): SetupErrorCode | null {
 }
 
 function findKeyError(input: CredentialsInput): SetupErrorCode | null {
-  // A server without key checks would accept it as a stream name that nobody watches.
+  // A server without key checks would accept it as a stream name that has no viewer.
   if (/^(rtmps?|srt):\/\//i.test(input.streamKey)) return 'keyIsUrl';
   const address = parseServerUrl(input.serverUrl);
   if ('error' in address || address.protocol !== 'srt') return null;

@@ -24,7 +24,7 @@ test('The stream and the recording decode cleanly, with sound and picture in syn
   }
 });
 
-test('The picture at the server returns after the server was frozen', async ({ app, devPage }) => {
+test('The picture at the server returns after the server was paused', async ({ app, devPage }) => {
   await app.startLiveSession();
   await devPage.setSwitch('Server paused', true);
   await expect(app.getText('RECONNECTING')).toBeVisible();

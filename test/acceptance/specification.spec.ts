@@ -57,7 +57,7 @@ test('4. After 60 s without Wi-Fi the stream returns, with one reconnect', async
 
   await devPage.setSwitch('Network connected', false);
   await expect(app.getText('RECONNECTING')).toBeVisible();
-  await devPage.fastForward(1);
+  await devPage.advanceClock(1);
   await expect(app.getText(/^Attempt [3-7]\b/)).toBeVisible();
   await expect(app.getText('REC')).toBeVisible();
   await devPage.setSwitch('Network connected', true);
@@ -80,7 +80,7 @@ test('5. A rejected key shows the error, stops retries and keeps recording', asy
   await app.getButton('Start broadcast').click();
 
   await expect(app.getBanner('Server rejected credentials — contact your authority')).toBeVisible();
-  await devPage.fastForward(1);
+  await devPage.advanceClock(1);
   await expect(app.getText('REC')).toBeVisible();
   await expectFileToGrow(listVolumeFragmentPaths(devServer)[0]);
   expect(ingest.getConnectionCount()).toBe(1);
@@ -95,7 +95,7 @@ test('6. A 25-minute session leaves three fragments in their hour directories', 
   await devPage.setPhoneClock(new Date('2027-04-19T08:45:00'));
   await app.startLiveSession();
 
-  await devPage.fastForward(25);
+  await devPage.advanceClock(25);
   await app.stopBroadcast();
   await app.getButton('Recordings').click();
 

@@ -72,7 +72,7 @@ test('Play hands the file to the system player', async () => {
   expect(app.device.playedPaths).toEqual([FIRST_PATH]);
 });
 
-test('Share hands the file to the share sheet', async () => {
+test('Share passes the file to the share sheet', async () => {
   const app = await openRecordings();
   await pressButton('Share 07:00:00');
   expect(app.services.sharedFiles).toEqual([{ path: FIRST_PATH, mimeType: 'video/mp4' }]);

@@ -43,7 +43,7 @@ test.concurrent.each([
 );
 
 test.concurrent.each([LIBSRT, MEDIAMTX_SRT])(
-  'a link at 40 percent of the bit rate brings $name all the audio and whole runs of video',
+  'a link at 40 percent of the bit rate delivers all the audio and whole runs of video to $name',
   (target) =>
     withBroadcast(target, async (broadcast) => {
       const capturePath = await publishThroughProxy(broadcast, {

@@ -8,14 +8,14 @@ import { TARGETS } from './support/targets';
 /** The 5 s watchdog, and a margin for a busy machine. */
 const DETECTION_TIMEOUT_MS = 7000;
 
-test.concurrent.each(TARGETS)('the stream returns after $name was frozen', (target) =>
+test.concurrent.each(TARGETS)('the stream returns after $name was suspended', (target) =>
   withBroadcast(target, async (broadcast) => {
     const booth = broadcast.startBooth();
     await booth.waitForEvent(LIVE);
 
-    broadcast.server.freeze();
+    broadcast.server.suspendProcess();
     await booth.waitForEvent(RECONNECTING, { timeoutMs: DETECTION_TIMEOUT_MS });
-    broadcast.server.resume();
+    broadcast.server.resumeProcess();
 
     await expectRecovery(booth, broadcast);
   }),
@@ -26,7 +26,7 @@ test.concurrent.each(TARGETS)('the stream returns after $name was restarted', (t
     const booth = broadcast.startBooth();
     await booth.waitForEvent(LIVE);
 
-    await broadcast.server.restart();
+    await broadcast.server.restartProcess();
     await booth.waitForEvent(RECONNECTING, { timeoutMs: DETECTION_TIMEOUT_MS });
 
     await expectRecovery(booth, broadcast);

@@ -1,4 +1,4 @@
-/** FFmpeg as the source of test clips and as the judge of what the engine writes. */
+/** FFmpeg as the source of test clips and as the test oracle for the engine's output. */
 import { execFile } from 'node:child_process';
 import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import path from 'node:path';

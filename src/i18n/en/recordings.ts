@@ -2,10 +2,10 @@ export const recordings = {
   title: 'Recordings',
   empty: 'No recordings yet',
   emptyHint: 'Every broadcast is recorded here, in fragments of 10 minutes.',
-  openFolder: 'Open folder',
+  openDirectory: 'Open folder',
   noFileManager: 'This phone has no file manager',
-  folderPath: 'The recordings are in {{path}}',
-  openFolderFailed: 'The folder could not be opened.',
+  directoryPath: 'The recordings are in {{path}}',
+  openDirectoryFailed: 'The folder could not be opened.',
   fragmentCount_one: '{{count}} fragment',
   fragmentCount_other: '{{count}} fragments',
   marker: {

@@ -4,10 +4,10 @@ export const recordings: typeof en.recordings = {
   title: 'रिकॉर्डिंग',
   empty: 'अभी कोई रिकॉर्डिंग नहीं है',
   emptyHint: 'हर प्रसारण यहाँ 10-10 मिनट के खंडों में रिकॉर्ड होता है।',
-  openFolder: 'फ़ोल्डर खोलें',
+  openDirectory: 'फ़ोल्डर खोलें',
   noFileManager: 'इस फ़ोन में फ़ाइल मैनेजर नहीं है',
-  folderPath: 'रिकॉर्डिंग यहाँ हैं: {{path}}',
-  openFolderFailed: 'फ़ोल्डर नहीं खुल सका।',
+  directoryPath: 'रिकॉर्डिंग यहाँ हैं: {{path}}',
+  openDirectoryFailed: 'फ़ोल्डर नहीं खुल सका।',
   fragmentCount_one: '{{count}} खंड',
   fragmentCount_other: '{{count}} खंड',
   marker: {

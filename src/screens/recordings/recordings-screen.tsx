@@ -16,13 +16,13 @@ export function RecordingsScreen(): ReactNode {
   const { fragmentId } = useLocalSearchParams<{ fragmentId?: string }>();
 
   function openRootDirectory(): void {
-    void runWithErrorToast(t('recordings.openFolderFailed'), async () => {
+    void runWithErrorToast(t('recordings.openDirectoryFailed'), async () => {
       const { opened, path } = await recordings.openRootDirectory();
       if (opened) return;
       showToast({
         tone: 'warning',
         title: t('recordings.noFileManager'),
-        detail: t('recordings.folderPath', { path }),
+        detail: t('recordings.directoryPath', { path }),
       });
     });
   }
@@ -35,7 +35,7 @@ export function RecordingsScreen(): ReactNode {
         actions={
           <Button
             icon={FolderOpen}
-            label={t('recordings.openFolder')}
+            label={t('recordings.openDirectory')}
             onPress={openRootDirectory}
           />
         }

@@ -27,7 +27,7 @@ export function applyDeviceRules(session: SessionModel, event: SessionEvent): Se
       if (event.command.type === 'setDoNotDisturb' && event.failed) device.doNotDisturb = 'failed';
       return [];
     case 'tick':
-      // Android sends no event for a revoked permission; its only symptom is a lost track.
+      // Android sends no event for a revoked permission; its only indication is a lost track.
       return capture.video.state === 'lost' || capture.audio.state === 'lost'
         ? [{ type: 'readDevice' }, { type: 'refreshPermissions' }]
         : [{ type: 'readDevice' }];

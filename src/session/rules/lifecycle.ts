@@ -9,7 +9,7 @@ import { createJournalCommand } from './journal';
 import { endLiveInterval } from './outage';
 import {
   applyRecordingJournalRules,
-  journalLostTail,
+  appendLostTailEntry,
   updateRecordingJournal,
 } from './recording-journal';
 
@@ -46,7 +46,7 @@ export function applyStoppingRules(session: SessionModel, event: SessionEvent): 
 
   session.state = 'ended';
   return [
-    ...journalLostTail(session),
+    ...appendLostTailEntry(session),
     { type: 'stopEngine' },
     { type: 'setForegroundService', enabled: false },
   ];

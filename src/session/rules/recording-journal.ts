@@ -23,9 +23,9 @@ export function applyRecordingJournalRules(
       return [];
     case 'storageFailed':
       if (event.error.cause !== 'overflow') return [];
-      return journalInterruption(session, session.eventTime.monotonicMs, 'overflow');
+      return appendInterruptionEntry(session, session.eventTime.monotonicMs, 'overflow');
     case 'statusChanged':
-      return journalStart(session);
+      return appendStartEntry(session);
     case 'tick':
       return updateRecordingJournal(session);
     default:
@@ -36,24 +36,24 @@ export function applyRecordingJournalRules(
 /** Interruptions wait for a tick, by which time a gapless fallback has opened its fragment. */
 export function updateRecordingJournal(session: SessionModel): SessionCommand[] {
   const { active, fault, fragment } = session.recorder;
-  if (active) return journalStart(session);
+  if (active) return appendStartEntry(session);
   if (!fragment) {
-    return fault ? journalInterruption(session, session.startTime.monotonicMs, fault) : [];
+    return fault ? appendInterruptionEntry(session, session.startTime.monotonicMs, fault) : [];
   }
   if (fragment.endMonotonicMs !== null) {
-    return journalInterruption(session, fragment.endMonotonicMs, fault ?? 'captureLost');
+    return appendInterruptionEntry(session, fragment.endMonotonicMs, fault ?? 'captureLost');
   }
   const { video, audio } = session.capture;
   if (video.state === 'active' || audio.state === 'active') return [];
-  return journalInterruption(session, estimateLastActivityMs(session), 'captureLost');
+  return appendInterruptionEntry(session, estimateLastActivityMs(session), 'captureLost');
 }
 
 /** At Stop, the engine discards the frames that it has been unable to write. */
-export function journalLostTail(session: SessionModel): SessionCommand[] {
+export function appendLostTailEntry(session: SessionModel): SessionCommand[] {
   const { fault, fragment } = session.recorder;
   const endMs = fragment?.endMonotonicMs ?? Infinity;
   const tailLost = session.heartbeatTime.monotonicMs - endMs >= MIN_RECORDING_GAP_MS;
-  return fault && tailLost ? journalInterruption(session, endMs, fault) : [];
+  return fault && tailLost ? appendInterruptionEntry(session, endMs, fault) : [];
 }
 
 function beginFragment(
@@ -69,9 +69,9 @@ function beginFragment(
   recorder.fragment = { path, startMonotonicMs, endMonotonicMs: null };
   const commands =
     startMonotonicMs - previousEndMs >= MIN_RECORDING_GAP_MS
-      ? journalInterruption(session, previousEndMs, recorder.fault ?? 'captureLost')
+      ? appendInterruptionEntry(session, previousEndMs, recorder.fault ?? 'captureLost')
       : [];
-  return [...commands, ...journalStart(session)];
+  return [...commands, ...appendStartEntry(session)];
 }
 
 function endFragment({ recorder }: SessionModel, { path, durationMs }: ClosedFragment): void {
@@ -79,7 +79,7 @@ function endFragment({ recorder }: SessionModel, { path, durationMs }: ClosedFra
   if (fragment?.path === path) fragment.endMonotonicMs = fragment.startMonotonicMs + durationMs;
 }
 
-function journalStart(session: SessionModel): SessionCommand[] {
+function appendStartEntry(session: SessionModel): SessionCommand[] {
   const { recorder } = session;
   const { active, fragment, journaled } = recorder;
   if (journaled?.recording || !active || fragment?.endMonotonicMs !== null) return [];
@@ -92,7 +92,7 @@ function journalStart(session: SessionModel): SessionCommand[] {
   return [createJournalCommand(session, 'recordingStarted', { monotonicMs })];
 }
 
-function journalInterruption(
+function appendInterruptionEntry(
   session: SessionModel,
   lastFrameMonotonicMs: number,
   cause: RecordingInterruptionCause,

@@ -33,7 +33,7 @@ export class DevPage {
   }
 
   /** Resolves when the session clock runs in real time again. */
-  async fastForward(minutes: 1 | 10 | 25) {
+  async advanceClock(minutes: 1 | 10 | 25) {
     const expectedOffsetMs = (await this.getClockOffsetMs()) + 1000;
     await this.pressButton(`Fast-forward ${minutes} min`);
     await expect.poll(() => this.getClockOffsetMs()).toBeGreaterThan(expectedOffsetMs);

@@ -54,7 +54,7 @@ class DeliveryTrackerTest {
     }
 
     @Test
-    fun `a response that echoes no ping of ours is ignored`() {
+    fun `a response that matches no pending ping is ignored`() {
         tracker.recordPingResponse(tracker.recordPing(position, nowNs) + 1000, nowNs)
 
         assertFalse(tracker.answersPings)
@@ -97,7 +97,7 @@ class DeliveryTrackerTest {
     }
 
     @Test
-    fun `silence is not a stall while the server owes no reply`() {
+    fun `an idle connection is not stalled while no reply is outstanding`() {
         writeBatch()
 
         nowNs += 60_000 * NS_PER_MS

@@ -18,7 +18,7 @@ import kotlin.test.Test
 import kotlin.test.assertEquals
 import kotlin.test.assertTrue
 
-/** Publishes to FFmpeg's own RTMP server, and judges what it saved. */
+/** Publishes to FFmpeg's own RTMP server, and checks the file that it saved. */
 internal class FfmpegServerTest : UplinkFixture() {
     @TempDir
     lateinit var directory: File

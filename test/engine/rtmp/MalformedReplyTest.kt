@@ -12,7 +12,7 @@ internal class MalformedReplyTest : UplinkFixture() {
     fun `a web server is a protocol error`() {
         val error = getErrorFrom {
             sendBytes("HTTP/1.1 400 Bad Request\r\n\r\n".toByteArray())
-            freeze()
+            stallConnection()
         }
 
         assertEquals("protocol", error["cause"])
@@ -23,7 +23,7 @@ internal class MalformedReplyTest : UplinkFixture() {
         val error = getErrorFrom {
             acceptPublish()
             sendMessage(RtmpMessage(MessageType.COMMAND, "03000161".repeat(10_000).decodeHex()))
-            freeze()
+            stallConnection()
         }
 
         assertEquals("protocol", error["cause"])
@@ -36,7 +36,7 @@ internal class MalformedReplyTest : UplinkFixture() {
         val error = getErrorFrom {
             readConnect()
             sendBytes("030000000000ff1400000000".decodeHex().toByteArray())
-            freeze()
+            stallConnection()
         }
 
         assertEquals("timeout", error["cause"])

@@ -87,7 +87,7 @@ internal class MockConnection(val socket: Socket, val index: Int) : AutoCloseabl
     fun readUntilClosed() = readUntil { false }
 
     /** Neither reads nor writes until the test ends. */
-    fun freeze() = closed.await()
+    fun stallConnection() = closed.await()
 
     fun sendStatus(name: String, transactionId: Int, level: String, code: String, description: String = "") {
         val status = mapOf("level" to level, "code" to code, "description" to description)

@@ -57,7 +57,7 @@ internal class TlsTest : UplinkFixture() {
     fun `a server without TLS is a protocol error, with no fallback to plain RTMP`() {
         val server = startServer {
             sendBytes(ByteArray(HANDSHAKE_SIZE) { 3 })
-            freeze()
+            stallConnection()
         }
 
         connect(server.endpoint + ("protocol" to "rtmps"))

@@ -38,7 +38,7 @@ class ControlPacketFuzzTest {
             if (isFirstResponse.getAndSet(false)) mutateDatagram(datagram, Random(seed)) else datagram
         }
 
-        val error = listener.use { runCatching { openPublisher(it.options).abandon() }.exceptionOrNull() }
+        val error = listener.use { runCatching { openPublisher(it.options).abandonConnection() }.exceptionOrNull() }
 
         assertTrue(error == null || (error is PublishException && error.cause !is RuntimeException), "$error")
     }

@@ -55,7 +55,7 @@ class SrtPublisherTest {
         var isConnected = false
 
         publisher.open(listOf(InetAddress.getByName("::1"), LOOPBACK_ADDRESS)) { isConnected = true }
-        publisher.abandon()
+        publisher.abandonConnection()
 
         assertTrue(isConnected)
     }
@@ -89,7 +89,7 @@ class SrtPublisherTest {
         publisher.startStream(clip.videoFormat, clip.audioFormat)
         publisher.sendFrames(clip.createFrames(durationMs = 100))
 
-        publisher.abandon()
+        publisher.abandonConnection()
 
         waitUntil("the listener gets a shutdown") { ControlType.SHUTDOWN in listener.receivedTypes }
     }

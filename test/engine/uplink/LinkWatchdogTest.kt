@@ -30,14 +30,14 @@ internal class LinkWatchdogTest : UplinkFixture() {
     @ParameterizedTest
     @EnumSource
     fun `a server that stops reading times out`(feedback: Feedback) {
-        goLiveBeforeFault(feedback) { freeze() }
+        publishUntilFault(feedback) { stallConnection() }
 
         assertEquals("timeout", waitForError()["cause"])
     }
 
     @Test
     fun `a black hole is noticed at the stall timeout, although every write succeeds`() {
-        goLiveBeforeFault { discardInput() }
+        publishUntilFault { discardInput() }
 
         val elapsedMs = measureTimeMillis { waitForError() }
 
@@ -46,7 +46,7 @@ internal class LinkWatchdogTest : UplinkFixture() {
 
     @Test
     fun `a server that unpublishes the stream and still answers pings ends a live link`() {
-        goLiveBeforeFault {
+        publishUntilFault {
             sendStatus("onStatus", transactionId = 0, "status", "NetStream.Unpublish.Success")
             readUntilClosed()
         }
@@ -56,7 +56,7 @@ internal class LinkWatchdogTest : UplinkFixture() {
 
     @Test
     fun `the error dates the outage from the last progress, on the session clock`() {
-        goLiveBeforeFault { discardInput() }
+        publishUntilFault { discardInput() }
         val faultMonotonicMs = clock.monotonicMs
 
         val lastProgressMs = waitForError()["lastProgressMonotonicMs"] as Long
@@ -67,7 +67,7 @@ internal class LinkWatchdogTest : UplinkFixture() {
 
     @Test
     fun `a half-close ends a live link`() {
-        goLiveBeforeFault {
+        publishUntilFault {
             socket.shutdownOutput()
             discardInput()
         }
@@ -77,7 +77,7 @@ internal class LinkWatchdogTest : UplinkFixture() {
 
     @Test
     fun `a stalled connection stays open, and is reset once the next one is established`() {
-        val server = goLiveBeforeFault { discardInput() }
+        val server = publishUntilFault { discardInput() }
         val staleConnection = server.connections.single()
         waitForError()
         connect(startServer().apply { close() }.endpoint)
@@ -111,7 +111,7 @@ internal class LinkWatchdogTest : UplinkFixture() {
         tlsContext = localhostTlsContext.takeIf { usesTls }
         val server = startServer(tlsContext) {
             acceptPublish()
-            freeze()
+            stallConnection()
         }
         uplink.offerFrame(VideoFrame(0, ByteArray(8_000_000), isKeyFrame = true, TestClip().videoFormat))
         uplink.offerFrame(TestClip().generateAudio().first())
@@ -133,19 +133,19 @@ internal class LinkWatchdogTest : UplinkFixture() {
     fun `blocked name resolution fails at the connect timeout`() {
         timeouts["connectTimeoutMs"] = 200
 
-        val error = whileResolverIsBlocked { waitForError() }
+        val error = runWithBlockedResolver { waitForError() }
 
         assertEquals("nameNotFound", error["cause"])
     }
 
     @Test
     fun `blocked name resolution does not delay Stop`() {
-        val elapsedMs = whileResolverIsBlocked { measureTimeMillis { uplink.endSession() } }
+        val elapsedMs = runWithBlockedResolver { measureTimeMillis { uplink.endSession() } }
 
         assertTrue(elapsedMs < 1000, "Stop took $elapsedMs ms")
     }
 
-    private fun goLiveBeforeFault(
+    private fun publishUntilFault(
         feedback: Feedback = Feedback.PINGS,
         fault: MockConnection.() -> Unit,
     ): MockRtmpServer {
@@ -165,7 +165,7 @@ internal class LinkWatchdogTest : UplinkFixture() {
         readUntilClosed()
     }
 
-    private fun <T> whileResolverIsBlocked(action: () -> T): T {
+    private fun <T> runWithBlockedResolver(action: () -> T): T {
         val release = CountDownLatch(1)
         resolveHost = {
             release.await()

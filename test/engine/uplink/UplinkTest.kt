@@ -36,9 +36,9 @@ internal class UplinkTest : UplinkFixture() {
 
     @Test
     fun `a replaced attempt reports no error`() {
-        val frozenServer = startServer { freeze() }
-        connect(frozenServer.endpoint)
-        frozenServer.waitForConnection()
+        val stalledServer = startServer { stallConnection() }
+        connect(stalledServer.endpoint)
+        stalledServer.waitForConnection()
         startFeed()
 
         connect(startServer().endpoint)
@@ -82,7 +82,7 @@ internal class UplinkTest : UplinkFixture() {
     fun `data that the server has not read does not count as uploaded`() {
         val server = startServer {
             acceptPublish()
-            freeze()
+            stallConnection()
         }
         startFeed()
 

@@ -41,7 +41,7 @@ class WeakLinkTest {
     }
 
     @Test
-    fun `a connection that starts from a dying link's capacity is at the full rate within 30 s`() {
+    fun `a connection that starts from a very low capacity estimate is at the full rate within 30 s`() {
         val link = SimulatedLink(capacityKbps = 3000, roundTripMs = 600)
 
         val simulation = UplinkSimulation(link, connectAtMs = 1900, initialCapacityKbps = 30).runFor(durationSec = 30)

@@ -30,7 +30,7 @@ describe('with the stand-in ingest', () => {
     });
   }
 
-  test('a 12 s outage is noticed in about 5 s, ends unaided and costs the recording no frame', async () => {
+  test('a 12 s outage is detected in about 5 s, ends automatically and loses no recorded frame', async () => {
     const booth = startStreaming({ seconds: 42 });
     await booth.waitForEvent({ state: 'live' });
     await ingest.setConditions({ paused: true });

@@ -5,7 +5,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { startIngest } from '../../../dev/ingest/ingest';
 import { KEY_FRAME_INTERVAL_SEC, METRICS_INTERVAL_MS } from '../../../src/session/constants';
 import { waitUntil } from '../../support/wait-until';
-import { AMPLE_FREE_BYTES, type Simulation } from './simulation';
+import { DEFAULT_FREE_BYTES, type Simulation } from './simulation';
 
 /** Begins a fault, with the clock in real time. Returns the function that ends it, if it lasts. */
 type BeginFault = (simulation: Simulation, getRandom: () => number) => Promise<EndFault | null>;
@@ -95,7 +95,7 @@ async function fillDisk(simulation: Simulation): Promise<EndFault> {
 
   return async () => {
     booth.host.setDiskFault(directory, null);
-    simulation.freeBytes = AMPLE_FREE_BYTES;
+    simulation.freeBytes = DEFAULT_FREE_BYTES;
     const endMs = sessionLog.clip.lastCaptureTimeMs + MAX_RESUME_DELAY_MS;
     sessionLog.allowedGaps.push({ startMs, endMs });
     const { store } = booth.application.session;

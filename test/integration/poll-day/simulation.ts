@@ -8,7 +8,7 @@ import type { SessionState } from '../../../src/session/types';
 import { waitUntil } from '../../support/wait-until';
 import { NumberedClip } from './numbered-clip';
 
-export const AMPLE_FREE_BYTES = 64e9;
+export const DEFAULT_FREE_BYTES = 64e9;
 const AUDIO_CLOCK_ERROR = 100e-6;
 
 export interface Interval {
@@ -26,12 +26,12 @@ export interface SessionLog {
   clockChangeCount: number;
 }
 
-/** The booth and its surroundings, which the faults act on. */
+/** The booth and its simulated environment, which the faults act on. */
 export class Simulation {
   readonly cardDirectory: string;
   readonly sessionLogs: SessionLog[] = [];
   /** What the device reports for each volume. */
-  freeBytes = AMPLE_FREE_BYTES;
+  freeBytes = DEFAULT_FREE_BYTES;
   private currentBooth: Booth | null = null;
 
   constructor(

@@ -47,10 +47,10 @@ export interface IngestServer {
   listCapturePaths(): string[];
   readLog(): string;
   /** Suspends the process. Its sockets stay open. */
-  freeze(): void;
-  resume(): void;
+  suspendProcess(): void;
+  resumeProcess(): void;
   /** Kills the process and starts it again on the same port. */
-  restart(): Promise<void>;
+  restartProcess(): Promise<void>;
   /** May be called more than once. */
   stop(): Promise<void>;
 }
@@ -86,9 +86,9 @@ export async function startIngestServer(
     }),
     listCapturePaths: () => listMediaFiles(captureDirectory),
     readLog: () => serverProcess.readLog(),
-    freeze: () => serverProcess.sendSignal('SIGSTOP'),
-    resume: () => serverProcess.sendSignal('SIGCONT'),
-    async restart() {
+    suspendProcess: () => serverProcess.sendSignal('SIGSTOP'),
+    resumeProcess: () => serverProcess.sendSignal('SIGCONT'),
+    async restartProcess() {
       await serverProcess.stop('SIGKILL');
       await serverProcess.start();
     },

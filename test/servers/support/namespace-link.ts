@@ -12,7 +12,7 @@ interface NamespaceHost {
 interface NamespaceLink {
   client: NamespaceHost;
   server: NamespaceHost;
-  /** While true, every packet is lost, a reset too, and neither side's sockets are told. */
+  /** While true, every packet is lost, a reset too, and neither side's sockets get an error. */
   setBlackholed(blackholed: boolean): void;
 }
 

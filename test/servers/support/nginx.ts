@@ -42,7 +42,7 @@ export async function configureNginx(settings: ServerSettings): Promise<ServerPr
     load_module ${MODULE_DIRECTORY}/ngx_rtmp_module.so;
     load_module ${MODULE_DIRECTORY}/ngx_stream_module.so;
     daemon off;
-    master_process off; # One process, so that one signal freezes the server.
+    master_process off; # One process, so that one signal suspends the server.
     pid nginx.pid;
     error_log stderr info;
     events {}

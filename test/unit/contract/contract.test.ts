@@ -26,7 +26,7 @@ test.each([
   ['TypeScript: command pause', 'contract/engine-commands.ts', '  disconnect(', '  pause(parameters: {}): null; disconnect('],
   ['Kotlin: command pause', 'engine/Engine.kt', '"disconnect" ->', '"pause" -> null\n "disconnect" ->'],
   ['TypeScript: engine input force', 'contract/engine-commands.ts', 'delayMs: number;', 'delayMs: number; force: boolean;'],
-  ['Kotlin: engine input folder', 'engine/Engine.kt', 'getString("directory")', 'getString("folder")'],
+  ['Kotlin: engine input location', 'engine/Engine.kt', 'getString("directory")', 'getString("location")'],
   ['TypeScript: engine output lossPct', 'contract/engine-events.ts', 'uploadKbps: number;', 'uploadKbps: number; lossPct: number;'],
   ['Kotlin: engine output hasVideo', 'engine/StatusReporter.kt', '"videoActive" to', '"hasVideo" to'],
   ['TypeScript: emitted event paused', 'contract/device.ts', 'foregrounded:', 'paused: {}; foregrounded:'],

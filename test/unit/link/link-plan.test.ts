@@ -40,7 +40,7 @@ test('a server that has accepted the plain key never gets the query form', () =>
   expect(failAttempt(confirmLinkPlan(createPlan(), false), 'refused').plan.loginForm).toBe('none');
 });
 
-test.each(['none', 'challenge', 'query'])('the saved form %s outlasts a refusal', (loginForm) => {
+test.each(['none', 'challenge', 'query'])('the saved form %s is kept after a refusal', (loginForm) => {
   expect(failAttempt(createPlan({ loginForm }), 'refused')).toMatchObject({
     plan: { loginForm },
     retryAtOnce: false,

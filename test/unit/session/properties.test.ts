@@ -46,7 +46,7 @@ const DEVICE_ACTIONS = {
   reopenApp: (app) => app.device.emitEvent('foregrounded', {}),
 };
 
-const STOP_HAZARD_ACTIONS = {
+const STOP_AND_FAULT_ACTIONS = {
   requestStop: (app) => app.session.stopSession(),
   revokeCamera: (app) => (app.services.permissionStatuses.camera = 'denied'),
   failReadings: (app) => (app.device.getReadings = rejectCall),
@@ -122,7 +122,7 @@ test('Stop always ends with pinning, Do Not Disturb and the service undone', asy
     ...NETWORK_ACTIONS,
     ...RETRY_ACTIONS,
     ...DEVICE_ACTIONS,
-    ...STOP_HAZARD_ACTIONS,
+    ...STOP_AND_FAULT_ACTIONS,
   };
   const input = fc.record({
     streamingEnabled: fc.boolean(),

@@ -235,7 +235,7 @@ describe('an open fragment', () => {
     expect(app.getStatus().recovery).toEqual({ fragmentCount: 1 });
   });
 
-  test('that vanished before Android reported the pulled card is repaired later', async () => {
+  test('that is missing before Android reports the removed card is repaired later', async () => {
     const app = await runSession({ storageTarget: 'sd' }, insertSdCard);
     const [path, file] = [app.engine.openPath, getOpenFile(app)];
     app.engine.failWrite();

@@ -101,7 +101,7 @@ test('unreadable secrets cost only the profile', async () => {
   expect(setup.store.getState()).toEqual({ ...app.setup.store.getState(), profile: null });
 });
 
-test('the login form outlasts lost secrets', async () => {
+test('the login form is kept when the secrets are lost', async () => {
   const app = await setUpApplication();
   app.setup.saveLoginForm('query');
   app.services.secretValues.clear();

@@ -11,7 +11,9 @@ export function TimeGroup(): ReactNode {
   const remainingMinutes = useSystemState((state) =>
     Math.ceil(state.fastForwardRemainingMs / millisecondsInMinute),
   );
-  const offsetMinutes = useSystemState((state) => Math.round(state.clockOffsetMs / millisecondsInMinute));
+  const offsetMinutes = useSystemState((state) =>
+    Math.round(state.clockOffsetMs / millisecondsInMinute),
+  );
 
   return (
     <Group title="Time">

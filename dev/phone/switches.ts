@@ -67,7 +67,10 @@ export const DEFAULT_SWITCHES: Switches = {
 export const useSwitches = createSharedStore('switches', DEFAULT_SWITCHES);
 
 /** Calls `listener` whenever one of `fields` changes. */
-export function watchSwitches(fields: (keyof Switches)[], listener: (switches: Switches) => void): void {
+export function watchSwitches(
+  fields: (keyof Switches)[],
+  listener: (switches: Switches) => void,
+): void {
   useSwitches.subscribe((switches, previous) => {
     if (fields.some((field) => switches[field] !== previous[field])) listener(switches);
   });

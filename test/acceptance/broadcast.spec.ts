@@ -4,7 +4,11 @@ import { VOTE_INTERVAL_MS } from '../../dev/phone/scene/ballot-signal';
 import { getDecodeErrors } from '../support/media';
 import { measureAudioVideoOffsetMs } from './support/audio-video-offset';
 import { expect, test } from './support/fixtures';
-import { expectFileToGrow, getFirstStreamPath, listVolumeFragmentPaths } from './support/recordings';
+import {
+  expectFileToGrow,
+  getFirstStreamPath,
+  listVolumeFragmentPaths,
+} from './support/recordings';
 import { expectStreamToPlay } from './support/video-element';
 
 test('The stream and the recording decode cleanly, with sound and picture in sync', async ({

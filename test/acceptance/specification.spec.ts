@@ -5,7 +5,11 @@ import { getDecodeErrors, readDurationSec, readPackets } from '../support/media'
 import { hasRedBackground } from './support/colors';
 import { expect, test } from './support/fixtures';
 import { readOverlayTexts } from './support/overlay-text';
-import { expectFileToGrow, getFirstStreamPath, listVolumeFragmentPaths } from './support/recordings';
+import {
+  expectFileToGrow,
+  getFirstStreamPath,
+  listVolumeFragmentPaths,
+} from './support/recordings';
 import { measureTimeToTextsMs } from './support/time-to-texts';
 import { expectFileToPlay } from './support/video-element';
 

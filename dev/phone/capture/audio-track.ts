@@ -45,7 +45,8 @@ export class AudioTrack {
     const { monotonicMs } = this.host.readClock();
     this.encoder.discardPendingFrames();
     this.nextFrameAtMs = monotonicMs + FRAME_DURATION_MS;
-    if (!useSwitches.getState().microphoneLost) this.host.writeAudio(SILENT_FRAME, monotonicMs * 1000);
+    if (!useSwitches.getState().microphoneLost)
+      this.host.writeAudio(SILENT_FRAME, monotonicMs * 1000);
   }
 
   close(): Promise<void> {

@@ -7,7 +7,6 @@ import { formatFileNamePrefix } from '../../setup/overlay';
 /** The sessions of one booth day, in the order in which they ran. */
 export type SessionGroup = [Session, ...Session[]];
 
-
 // Limits for continuing a day on a later date. A trial that ends by midnight is more than five
 // hours before the poll's start at 05:30.
 const MAX_PAUSE_AFTER_CRASH_MS = 4 * millisecondsInHour;

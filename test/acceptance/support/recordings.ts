@@ -7,7 +7,10 @@ import type { DevServer } from '../../../dev/server/dev-server';
 import { listFragmentPaths } from '../../support/booth';
 
 /** The paths of a volume's fragments, oldest first. */
-export function listVolumeFragmentPaths(devServer: DevServer, volume: 'internal' | 'sd' = 'internal') {
+export function listVolumeFragmentPaths(
+  devServer: DevServer,
+  volume: 'internal' | 'sd' = 'internal',
+) {
   const directory = path.join(devServer.storageDirectory, volume);
   return existsSync(directory) ? listFragmentPaths(directory) : [];
 }

@@ -1,8 +1,8 @@
 package webcast.engine.rtmp
 
-import webcast.engine.NS_PER_MS
 import org.junit.jupiter.params.ParameterizedTest
 import org.junit.jupiter.params.provider.ValueSource
+import webcast.engine.NS_PER_MS
 import kotlin.test.Test
 import kotlin.test.assertEquals
 import kotlin.test.assertFalse

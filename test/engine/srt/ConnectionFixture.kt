@@ -2,7 +2,6 @@ package webcast.engine.srt
 
 import webcast.engine.NS_PER_MS
 
-
 /** A connection in virtual time whose feedback the test writes. Sequence numbers start at 0. */
 internal class ConnectionFixture(parameters: ConnectionParameters = createParameters()) {
     private val sentDatagrams = mutableListOf<ByteArray>()

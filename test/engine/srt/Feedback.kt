@@ -1,7 +1,7 @@
 package webcast.engine.srt
 
-import webcast.engine.NS_PER_MS
 import okio.Buffer
+import webcast.engine.NS_PER_MS
 
 internal fun createParameters(
     initialSequenceNumber: Int = 0,

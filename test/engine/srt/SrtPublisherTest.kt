@@ -83,7 +83,7 @@ class SrtPublisherTest {
     }
 
     @Test
-    fun `abandon sends a shutdown without waiting for the latency`() = ScriptedListener().use { listener ->
+    fun `abandoning sends a shutdown without waiting for the latency`() = ScriptedListener().use { listener ->
         val clip = TestClip()
         val publisher = openPublisher(SrtOptions(listener.options.port, "", null, latencyMs = 60_000))
         publisher.startStream(clip.videoFormat, clip.audioFormat)

@@ -13,7 +13,10 @@ class BitrateControlTest {
     @ParameterizedTest
     @EnumSource(names = ["ENCODER", "FILE_WITH_RENDITIONS"])
     fun `at 70 percent, drops stop within 6 s`(kind: SourceKind) {
-        val simulation = UplinkSimulation(SimulatedLink(CLEAN_LINK_KBPS), SimulatedEncoder(kind)).runFor(durationSec = 11)
+        val simulation = UplinkSimulation(
+            SimulatedLink(CLEAN_LINK_KBPS),
+            SimulatedEncoder(kind),
+        ).runFor(durationSec = 11)
 
         simulation.link.capacityKbps = 1400
         simulation.runFor(durationSec = 300)
@@ -70,7 +73,10 @@ class BitrateControlTest {
     @Test
     fun `a still scene that bursts into motion on a clean link is not congestion`() {
         val encoder = SimulatedEncoder(outputRatio = 0.2)
-        val simulation = UplinkSimulation(SimulatedLink(CLEAN_LINK_KBPS, roundTripMs = 600), encoder).runFor(durationSec = 60)
+        val simulation = UplinkSimulation(
+            SimulatedLink(CLEAN_LINK_KBPS, roundTripMs = 600),
+            encoder,
+        ).runFor(durationSec = 60)
 
         encoder.outputRatio = 2.0
 

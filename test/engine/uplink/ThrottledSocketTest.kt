@@ -1,7 +1,7 @@
 package webcast.engine.uplink
 
-import webcast.engine.NS_PER_MS
 import org.junit.jupiter.api.io.TempDir
+import webcast.engine.NS_PER_MS
 import webcast.engine.rtmp.Feedback
 import webcast.engine.rtmp.MessageType
 import webcast.engine.rtmp.MockConnection

@@ -25,7 +25,10 @@ class WeakLinkTest {
     @ParameterizedTest
     @EnumSource
     fun `at 40 percent all of the sound and a quarter of the video arrive`(kind: SourceKind) {
-        val simulation = UplinkSimulation(SimulatedLink(capacityKbps = 800), SimulatedEncoder(kind)).runFor(durationSec = 120)
+        val simulation = UplinkSimulation(
+            SimulatedLink(capacityKbps = 800),
+            SimulatedEncoder(kind),
+        ).runFor(durationSec = 120)
 
         assertEquals(0, simulation.countAudioGaps())
         assertContains(0.25..1.0, simulation.getVideoShare())

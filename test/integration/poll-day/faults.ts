@@ -121,7 +121,8 @@ async function changeClock(simulation: Simulation, getRandom: () => number): Pro
     sessionLog.clockChangeCount++;
   }
   // A multiple of the fragment duration makes file names repeat.
-  const jumpMs = Math.sign(getRandom() - 0.5) * Math.ceil(getRandom() * 6) * 10 * millisecondsInMinute;
+  const jumpMs =
+    Math.sign(getRandom() - 0.5) * Math.ceil(getRandom() * 6) * 10 * millisecondsInMinute;
   moveClock(jumpMs);
   return () => moveClock(-jumpMs);
 }

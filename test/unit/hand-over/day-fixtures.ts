@@ -12,7 +12,6 @@ import {
 } from '../../support/fake-application';
 import { INTERNAL_VOLUME, SD_VOLUME } from '../../support/fake-services';
 
-
 /** Advances a running session by one long `metrics` interval. */
 export async function advanceSession({ engine }: FakeApplication, durationMs: number) {
   await flushPromises();

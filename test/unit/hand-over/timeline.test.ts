@@ -149,7 +149,10 @@ test('times after a clock change follow the new clock, as the overlay does', asy
 
 test('a clock that a reboot reset and the network then corrected gives the true pause', async () => {
   const resetMs = 1000 * millisecondsInHour;
-  const app = await resumeAfterKill(await startTenLiveMinutes(), 3 * millisecondsInMinute - resetMs);
+  const app = await resumeAfterKill(
+    await startTenLiveMinutes(),
+    3 * millisecondsInMinute - resetMs,
+  );
   app.clock.wallTimeMs += resetMs;
   await stopAfter(app, millisecondsInMinute);
   expect(listBreaks(app)).toEqual([[10, 13, 'streamAndRecording', 'crashed']]);

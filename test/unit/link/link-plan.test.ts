@@ -40,12 +40,15 @@ test('a server that has accepted the plain key never gets the query form', () =>
   expect(failAttempt(confirmLinkPlan(createPlan(), false), 'refused').plan.loginForm).toBe('none');
 });
 
-test.each(['none', 'challenge', 'query'])('the saved form %s is kept after a refusal', (loginForm) => {
-  expect(failAttempt(createPlan({ loginForm }), 'refused')).toMatchObject({
-    plan: { loginForm },
-    retryAtOnce: false,
-  });
-});
+test.each(['none', 'challenge', 'query'])(
+  'the saved form %s is kept after a refusal',
+  (loginForm) => {
+    expect(failAttempt(createPlan({ loginForm }), 'refused')).toMatchObject({
+      plan: { loginForm },
+      retryAtOnce: false,
+    });
+  },
+);
 
 test.each([
   ['no login', { username: null, password: null }],

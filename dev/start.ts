@@ -1,10 +1,10 @@
 import path from 'node:path';
 
 import { InvalidArgumentError, program } from 'commander';
-import { lock } from 'proper-lockfile';
 
 import { buildEngine } from './host/build-engine';
 import { type IngestDetails, startIngest } from './ingest/ingest';
+import { lockDirectory } from './lock-directory';
 import { findProgram } from './prerequisites';
 import { ServerGroup } from './server-group';
 import { startBundler } from './server/bundler';
@@ -58,16 +58,6 @@ function warnIfChromiumMissing(): void {
   }
 }
 
-/** A second copy would overwrite the database and "recover" the fragment that is being written. */
-async function lockDataDirectory(directory: string): Promise<void> {
-  await lock(directory, { lockfilePath: path.join(directory, 'dev.lock') }).catch((error) => {
-    if (error.code !== 'ELOCKED') throw error;
-    throw new Error(
-      `${directory} is in use by another copy. Choose another: npm run dev -- --data DIR`,
-    );
-  });
-}
-
 async function startServers(options: Options): Promise<void> {
   warnIfChromiumMissing();
   await buildEngine();
@@ -77,7 +67,7 @@ async function startServers(options: Options): Promise<void> {
   const devServer = await servers.addServer(
     startDevServer({ port: options.port, dataDirectory, bundlerUrl: bundler.url, ingest }),
   );
-  await lockDataDirectory(dataDirectory);
+  await lockDirectory(dataDirectory);
 
   console.log('Bundling the app…');
   await bundler.waitForBundle();

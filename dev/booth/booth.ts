@@ -15,7 +15,7 @@ import { ClockDriver } from './clock-driver';
 import { openDataDirectory } from './data-directory';
 import { FileCamera } from './file-camera';
 
-export interface BoothOptions {
+interface BoothOptions {
   /** Versions of one video at different bit rates. */
   clips: Clip[];
   dataDirectory: string;

@@ -1,25 +1,13 @@
-import { createHash } from 'node:crypto';
-import { once } from 'node:events';
-import {
-  accessSync,
-  constants,
-  existsSync,
-  mkdirSync,
-  readFileSync,
-  realpathSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
-import { connect, createServer } from 'node:net';
-import os from 'node:os';
+import { accessSync, constants, mkdirSync, realpathSync, renameSync } from 'node:fs';
 import path from 'node:path';
 
 import { copyReadableTables, isDatabaseCorrupt } from '../../src/database/corruption';
 import type { Database } from '../../src/services';
 import { openDatabase } from '../database/open-database';
+import { lockDirectory } from '../lock-directory';
+import { readStoredFile, replaceStoredFile } from '../stored-file';
 
-export interface DataDirectory {
+interface DataDirectory {
   path: string;
   database: Database;
   /** Stops saving the database, and lets another booth use the directory. */
@@ -30,13 +18,11 @@ export interface DataDirectory {
 export async function openDataDirectory(requestedPath: string): Promise<DataDirectory> {
   const directory = createWritableDirectory(requestedPath);
   const releaseLock = await lockDirectory(directory);
-  const databasePath = path.join(directory, 'webcast.db');
+  const databasePath = path.join(directory, 'database.sqlite');
   let released = false;
 
   const database = await openStoredDatabase(databasePath, (bytes) => {
-    if (released) return;
-    writeFileSync(`${databasePath}.tmp`, bytes);
-    renameSync(`${databasePath}.tmp`, databasePath);
+    if (!released) replaceStoredFile(databasePath, bytes);
   });
 
   return {
@@ -54,7 +40,7 @@ async function openStoredDatabase(
   databasePath: string,
   saveBytes: (bytes: Uint8Array) => void,
 ): Promise<Database> {
-  const savedBytes = existsSync(databasePath) ? readFileSync(databasePath) : null;
+  const savedBytes = readStoredFile(databasePath);
   const savedDatabase = await openDatabase(savedBytes);
   if (!isDatabaseCorrupt(savedDatabase)) return openDatabase(savedBytes, saveBytes);
 
@@ -72,25 +58,4 @@ function createWritableDirectory(directory: string): string {
   } catch (error) {
     throw new Error(`Cannot write to ${directory}: ${(error as Error).message}`);
   }
-}
-
-/**
- * A second booth would recover, and so corrupt, the fragment that the first is writing. The lock is
- * a listening socket, because that ends with its process even after SIGKILL.
- */
-async function lockDirectory(directory: string): Promise<() => void> {
-  const directoryHash = createHash('sha256').update(directory).digest('hex').slice(0, 16);
-  const socketPath = path.join(os.tmpdir(), `webcast-booth-${directoryHash}.sock`);
-  const probe = connect(socketPath);
-  const isLocked = await once(probe, 'connect').then(
-    () => true,
-    () => false,
-  );
-  probe.destroy();
-  if (isLocked) throw new Error(`Another booth is running in ${directory}.`);
-
-  rmSync(socketPath, { force: true });
-  const server = createServer((socket) => socket.destroy()).unref();
-  await once(server.listen(socketPath), 'listening');
-  return () => server.close();
 }

@@ -2,7 +2,7 @@ import { fstatSync, readSync } from 'node:fs';
 
 import { createFile, type ISOFile, MP4BoxBuffer, type Sample, type Track } from 'mp4box';
 
-export interface TrackIndex {
+interface TrackIndex {
   samples: Sample[];
   /** The length of one unit of the samples' times. */
   tickUs: number;
@@ -12,7 +12,7 @@ export interface TrackIndex {
   bitrateKbps: number;
 }
 
-export interface Mp4Index {
+interface Mp4Index {
   video: TrackIndex;
   parameterSets: Uint8Array[];
   nalLengthSize: number;

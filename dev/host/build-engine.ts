@@ -7,8 +7,8 @@ import path from 'node:path';
 import { lock } from 'proper-lockfile';
 
 import { findProgram } from '../prerequisites';
+import { PROJECT_DIRECTORY } from '../project-directory';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const SOURCE_DIRECTORIES = ['modules/webcast/engine', 'dev/host/jvm'];
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'target');
 const CLASSES_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'classes');

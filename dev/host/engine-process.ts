@@ -5,7 +5,7 @@ import type { Readable, Writable } from 'node:stream';
 
 import { ENGINE_CLASS_PATH } from './build-engine';
 
-export interface EngineProcess {
+interface EngineProcess {
   /** It exits without finalizing anything as soon as its standard input closes. */
   child: ChildProcessByStdio<Writable, Readable, null>;
   sendMessage(message: Uint8Array): void;

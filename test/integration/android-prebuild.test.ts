@@ -4,7 +4,7 @@ import path from 'node:path';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { runExpo } from '../support/expo-cli';
-import { PROJECT_DIRECTORY } from '../support/project-directory';
+import { PROJECT_DIRECTORY } from '../../dev/project-directory';
 import { createTemporaryDirectory, removeDirectory } from '../support/temporary-directory';
 
 const SHELL_SOURCE_DIRECTORY = path.join(

@@ -15,7 +15,7 @@ test.concurrent.each(TARGETS)('no secret for $name is in the output or the datab
     await booth.waitForEvent(RECONNECTING);
     const { events, stderr } = await booth.stop();
 
-    const database = readFileSync(path.join(dataDirectory, 'webcast.db'), 'utf8');
+    const database = readFileSync(path.join(dataDirectory, 'database.sqlite'), 'utf8');
     const text = [JSON.stringify(events), stderr, database].join('\n');
     expect(SECRETS.filter((secret) => text.includes(secret))).toEqual([]);
   }),

@@ -5,7 +5,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { PROJECT_DIRECTORY } from './project-directory';
+import { PROJECT_DIRECTORY } from '../../dev/project-directory';
 import { waitUntil } from './wait-until';
 
 /** A line of standard output, with the `performance.now()` of its arrival. */

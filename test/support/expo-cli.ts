@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { PROJECT_DIRECTORY } from './project-directory';
+import { PROJECT_DIRECTORY } from '../../dev/project-directory';
 
 /** Runs Expo's CLI offline, and without the NODE_ENV that Jest sets. */
 export async function runExpo(args: string[], workingDirectory = PROJECT_DIRECTORY) {

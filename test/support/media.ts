@@ -5,7 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { findProgram } from '../../dev/prerequisites';
-import { PROJECT_DIRECTORY } from './project-directory';
+import { PROJECT_DIRECTORY } from '../../dev/project-directory';
 
 const CLIP_DIRECTORY = path.join(PROJECT_DIRECTORY, 'target/clips');
 const TIMESCALE = 90_000;

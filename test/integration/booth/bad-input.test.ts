@@ -53,6 +53,6 @@ test('a second booth in the same directory is refused', async () => {
 
   expect(result).toMatchObject({
     exitCode: 1,
-    stderr: expect.stringContaining('Another booth is running'),
+    stderr: expect.stringContaining('is in use by another copy'),
   });
 });

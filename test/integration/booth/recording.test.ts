@@ -56,7 +56,7 @@ test('only the first start after SIGKILL has a fragment to recover', async () =>
 
 test('a fragment is recovered although the database is corrupt', async () => {
   await recordAndKill();
-  writeFileSync(path.join(fixture.dataDirectory, 'webcast.db'), 'not a database');
+  writeFileSync(path.join(fixture.dataDirectory, 'database.sqlite'), 'not a database');
 
   const result = await fixture.startBooth({ seconds: 0 }).exit;
   expect(result).toMatchObject({ exitCode: 0, events: [{ event: 'recovered', count: 1 }] });

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY } from '../project-directory';
+import { PROJECT_DIRECTORY } from '../../../dev/project-directory';
 
 export const MODULE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules/webcast');
 

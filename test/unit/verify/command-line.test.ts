@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 
 import { formatFingerprint } from '../../../src/hand-over/files/fingerprint';
 import { parseFingerprint } from '../../../tools/verify/fingerprint-argument';
-import { PROJECT_DIRECTORY } from '../../support/project-directory';
+import { PROJECT_DIRECTORY } from '../../../dev/project-directory';
 import { recordDay } from '../hand-over/day-fixtures';
 import { copyHandOver } from './verify-fixtures';
 

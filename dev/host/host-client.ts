@@ -69,7 +69,7 @@ export class HostClient extends EventEmitter<EngineEvents> implements Engine {
 
   /** Changes the device clock. Monotonic time is not affected. */
   setWallTime(wallTimeMs: number): void {
-    this.wallOffsetMs = Math.round(wallTimeMs - this.monotonicMs);
+    this.wallOffsetMs = Math.round(wallTimeMs) - Math.floor(this.monotonicMs);
     this.advanceClock(this.monotonicMs);
   }
 

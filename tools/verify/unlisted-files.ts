@@ -1,4 +1,4 @@
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 
 import {
   JOURNAL_FILE_NAME,
@@ -10,9 +10,13 @@ import { readJournalFiles } from './journal';
 import type { DirectoryListing } from './list-files';
 import type { Manifest } from './manifest';
 
+/** The app's root directory, which holds date directories and no files. */
+const RECORDINGS_DIRECTORY_NAME = 'Recordings';
+
 /**
- * An unlisted file in a date directory of a checked hand-over is extra, unless a journal declares
- * it. Files elsewhere, such as a trial day's footage, are counted in a note for each directory.
+ * An unlisted file is extra if it is directly in the app's root, or in a date directory of a checked
+ * hand-over whose journal does not declare it. Files elsewhere, such as a trial day's footage, are
+ * named in a note for each directory.
  */
 export function checkUnlistedFiles(
   listing: DirectoryListing,
@@ -31,17 +35,22 @@ export function checkUnlistedFiles(
   );
 
   const findings: Finding[] = [];
-  const uncoveredCounts = new Map<string, number>();
+  const uncheckedNames = new Map<string, string[]>();
   for (const path of [...listing.fileSizes.keys()].sort()) {
     if (listedPaths.has(path)) continue;
-    if (hasAncestorIn(dateDirectories, path) && !declaredNames.has(getHourAndName(path))) {
+    const directory = dirname(path);
+    const isExtra = hasAncestorIn(dateDirectories, path)
+      ? !declaredNames.has(getHourAndName(path))
+      : basename(directory) === RECORDINGS_DIRECTORY_NAME;
+    if (isExtra) {
       findings.push({ kind: 'EXTRA', path });
     } else {
-      uncoveredCounts.set(dirname(path), (uncoveredCounts.get(dirname(path)) ?? 0) + 1);
+      if (!uncheckedNames.has(directory)) uncheckedNames.set(directory, []);
+      uncheckedNames.get(directory)?.push(basename(path));
     }
   }
-  for (const [path, fileCount] of uncoveredCounts) {
-    const detail = `${fileCount} file(s) here belong to no hand-over and were not checked`;
+  for (const [path, names] of uncheckedNames) {
+    const detail = `${names.length} file(s) here belong to no hand-over and were not checked: ${names.join(', ')}`;
     findings.push({ kind: 'NOTE', path, detail });
   }
   return findings;

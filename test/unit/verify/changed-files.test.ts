@@ -3,6 +3,7 @@ import {
   appendFileSync,
   cpSync,
   readFileSync,
+  mkdirSync,
   renameSync,
   rmSync,
   symlinkSync,
@@ -112,6 +113,18 @@ test('a renamed copy with the files that Windows and macOS add still passes', as
     writeFileSync(path.join(renamedDirectory, '07', name), '');
   }
   expect(await runVerify(copy.root, [copy.fingerprint])).toMatchObject(PASSED);
+});
+
+test('a file added beside the date directories of a copied Recordings directory is extra', async () => {
+  const recordingsDirectory = path.join(copy.root, 'copy', 'Recordings');
+  mkdirSync(recordingsDirectory, { recursive: true });
+  renameSync(copy.dateDirectory, path.join(recordingsDirectory, path.basename(copy.dateDirectory)));
+  writeFileSync(path.join(recordingsDirectory, 'added.mp4'), 'added');
+
+  expect(await runVerify(copy.root)).toMatchObject({
+    verified: false,
+    output: expect.stringMatching(/EXTRA +copy\/Recordings\/added\.mp4/),
+  });
 });
 
 test('a directory without a hand-over fails', async () => {

@@ -5,6 +5,7 @@ import net.jqwik.api.Property
 import okio.ByteString.Companion.decodeHex
 import webcast.support.TestClip
 import kotlin.test.Test
+import kotlin.test.assertContains
 import kotlin.test.assertContentEquals
 import kotlin.test.assertEquals
 import kotlin.test.assertNull
@@ -53,6 +54,22 @@ class AnnexBParserTest {
         parser.parseBuffer(newFormat.toAnnexB())
         assertEquals(clip.videoFormat, parser.parseBuffer(deltaFrame.toAnnexB())?.format)
         assertEquals(newFormat, parser.parseBuffer(keyFrame.toAnnexB())?.format)
+    }
+
+    @Test
+    fun `keeps a PPS that changes between key frames with its picture`() {
+        val parser = createConfiguredParser().apply { parseBuffer(keyFrame.toAnnexB()) }
+        val changedPps = "68ce3880".decodeHex()
+        parser.parseBuffer(joinAnnexB(listOf(changedPps)))
+        val nalUnits = splitLengthPrefixed(parser.parseBuffer(deltaFrame.toAnnexB())!!.data)
+        assertEquals(listOf(changedPps) + splitLengthPrefixed(deltaFrame.data), nalUnits)
+    }
+
+    @Test
+    fun `repeats a second PPS with every key frame`() {
+        val ppsWithId1 = "68538e20".decodeHex()
+        val parser = createConfiguredParser().apply { parseBuffer(joinAnnexB(listOf(ppsWithId1))) }
+        repeat(2) { assertContains(splitLengthPrefixed(parser.parseBuffer(keyFrame.toAnnexB())!!.data), ppsWithId1) }
     }
 
     @Property(seed = "1")

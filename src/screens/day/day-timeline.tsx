@@ -37,13 +37,21 @@ export function DayDetails({ day }: { day: BoothDay }): ReactNode {
       </View>
       <TimelineChart day={day} selectedOffsetMs={selectedOffsetMs} onSelect={selectOffset} />
       <TimelineLegend segments={day.segments} />
-      {listDayRemarks(t, day).map((remark) => (
-        <Text key={remark} variant="caption" color={colors.textMuted}>
-          {remark}
-        </Text>
-      ))}
-      <SelectedMoment day={day} offsetMs={selectedOffsetMs} onSelect={selectOffset} />
-      <Columns left={<BreakList day={day} />} right={<HandOverSection key={day.id} day={day} />} />
+      <View style={styles.divider} />
+      <Columns
+        left={
+          <>
+            <SelectedMoment day={day} offsetMs={selectedOffsetMs} onSelect={selectOffset} />
+            {listDayRemarks(t, day).map((remark) => (
+              <Text key={remark} variant="caption" color={colors.textMuted}>
+                {remark}
+              </Text>
+            ))}
+            <BreakList day={day} />
+          </>
+        }
+        right={<HandOverSection key={day.id} day={day} />}
+      />
     </View>
   );
 }
@@ -57,4 +65,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
   },
   figure: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  divider: { height: 1, backgroundColor: colors.rule },
 });

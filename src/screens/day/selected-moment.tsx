@@ -33,27 +33,36 @@ export function SelectedMoment({ day, offsetMs, onSelect }: SelectedMomentProps)
     (startMs) => offsetMs !== null && startMs < offsetMs,
   );
   const nextMs = fragmentOffsetsMs.find((startMs) => offsetMs === null || startMs > offsetMs);
+  const fragmentId = offsetMs === null ? undefined : findFragmentAt(day, offsetMs)?.fragment.id;
   return (
-    <View style={styles.row}>
-      {offsetMs === null ? (
-        <Text variant="caption" color={colors.textMuted} style={styles.description}>
-          {t('handOver.timelineHint')}
-        </Text>
-      ) : (
-        <MomentDescription day={day} offsetMs={offsetMs} />
-      )}
-      <IconButton
-        icon={ArrowLeft}
-        accessibleName={t('handOver.previousFragment')}
-        disabled={previousMs === undefined}
-        onPress={() => onSelect(previousMs ?? 0)}
-      />
-      <IconButton
-        icon={ArrowRight}
-        accessibleName={t('handOver.nextFragment')}
-        disabled={nextMs === undefined}
-        onPress={() => onSelect(nextMs ?? 0)}
-      />
+    <View style={styles.container}>
+      <View style={styles.controls}>
+        <View style={styles.action}>
+          {fragmentId === undefined ? (
+            <Text variant="caption" color={colors.textMuted}>
+              {t('handOver.timelineHint')}
+            </Text>
+          ) : (
+            <Button
+              label={t('handOver.showFragment')}
+              onPress={() => router.push({ pathname: '/recordings', params: { fragmentId } })}
+            />
+          )}
+        </View>
+        <IconButton
+          icon={ArrowLeft}
+          accessibleName={t('handOver.previousFragment')}
+          disabled={previousMs === undefined}
+          onPress={() => onSelect(previousMs ?? 0)}
+        />
+        <IconButton
+          icon={ArrowRight}
+          accessibleName={t('handOver.nextFragment')}
+          disabled={nextMs === undefined}
+          onPress={() => onSelect(nextMs ?? 0)}
+        />
+      </View>
+      {offsetMs !== null && <MomentDescription day={day} offsetMs={offsetMs} />}
     </View>
   );
 }
@@ -63,41 +72,29 @@ function MomentDescription({ day, offsetMs }: { day: BoothDay; offsetMs: number 
   const state = findInterval(day.segments, offsetMs)?.state ?? 'nothingCaptured';
   const position = findFragmentAt(day, offsetMs);
   return (
-    <>
-      <View accessible aria-live="polite" style={styles.description}>
-        <Text variant="label">
-          {formatDayTime(t, day, getWallTimeMs(day, offsetMs))} · {t(`handOver.state.${state}`)}
-        </Text>
-        <Text variant="caption" color={colors.textMuted}>
-          {position
-            ? t('handOver.fragmentPosition', {
-                fileName: getFileName(position.fragment.path),
-                position: formatDuration(t, position.positionSec),
-              })
-            : t('handOver.noFragment')}
-        </Text>
-      </View>
-      {position && (
-        <Button
-          label={t('handOver.showFragment')}
-          onPress={() =>
-            router.push({ pathname: '/recordings', params: { fragmentId: position.fragment.id } })
-          }
-        />
-      )}
-    </>
+    <View accessible aria-live="polite">
+      <Text variant="label">
+        {formatDayTime(t, day, getWallTimeMs(day, offsetMs))} · {t(`handOver.state.${state}`)}
+      </Text>
+      <Text variant="caption" color={colors.textMuted}>
+        {position
+          ? t('handOver.fragmentPosition', {
+              fileName: getFileName(position.fragment.path),
+              position: formatDuration(t, position.positionSec),
+            })
+          : t('handOver.noFragment')}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  container: {
     gap: spacing.xs,
-    paddingVertical: spacing.xs,
-    borderTopWidth: 1,
+    paddingBottom: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  description: { flex: 1 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  action: { flex: 1 },
 });

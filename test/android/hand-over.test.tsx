@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
+import { formatFingerprint } from '../../src/hand-over/files/fingerprint';
 import { ApplicationContext } from '../../src/screens/application-context';
 import { DayTimeline } from '../../src/screens/day/day-timeline';
 import type { FakeApplication } from '../support/fake-application';
@@ -55,6 +56,18 @@ test('preparing a changed day warns that the fingerprint has changed', async () 
 
   await pressButton('Prepare again');
   expect(await screen.findByText(/The fingerprint has changed/)).toBeVisible();
+});
+
+test('the current fingerprint precedes the superseded one', async () => {
+  const app = await recordDay();
+  await prepareLatestDay(app);
+  await app.recordings.deleteFragment(listLatestFragments(app)[0].id);
+  const { fingerprint } = await app.handOver.prepareHandOver(getLatestDay(app).id);
+  renderLatestDay(app);
+
+  const [firstText, secondText] = screen.getAllByText(/([\dA-F]{4} ){7}[\dA-F]{4}/);
+  expect(firstText).toHaveTextContent(formatFingerprint(fingerprint));
+  expect(secondText).toHaveTextContent(/^Earlier version 1/);
 });
 
 test('footage on a removed card gives a warning before preparing', async () => {

@@ -46,13 +46,7 @@ export function HandOverSection({ day }: { day: BoothDay }): ReactNode {
       {outdated && (
         <Banner tone="neutral" title={t('handOver.outdated')} detail={t('handOver.outdatedHint')} />
       )}
-      {previousVersion && (
-        <Banner
-          tone="warning"
-          title={t('handOver.fingerprintChanged')}
-          detail={formatEarlierVersion(t, previousVersion)}
-        />
-      )}
+      {previousVersion && <Banner tone="warning" title={t('handOver.fingerprintChanged')} />}
       {latestVersion && <HandOverSteps preparedHandOver={latestVersion} />}
       <Button
         label={t(latestVersion ? 'handOver.prepareAgain' : 'handOver.prepare')}
@@ -66,6 +60,11 @@ export function HandOverSection({ day }: { day: BoothDay }): ReactNode {
       {!latestVersion && (
         <Text variant="caption" color={colors.textMuted}>
           {t(running ? 'handOver.stillRunning' : 'handOver.introduction')}
+        </Text>
+      )}
+      {previousVersion && (
+        <Text variant="caption" color={colors.textMuted}>
+          {formatEarlierVersion(t, previousVersion)}
         </Text>
       )}
     </Section>

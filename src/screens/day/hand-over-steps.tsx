@@ -9,6 +9,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Share2 } from '../../ui/icons';
 import { Text } from '../../ui/text';
+import { useTextScale } from '../../ui/text-scale';
 import { colors, sizes, spacing } from '../../ui/theme';
 import { runWithErrorToast } from '../../ui/toast';
 import { useApplication } from '../application-context';
@@ -16,9 +17,13 @@ import { useApplication } from '../application-context';
 /** A computer shows a volume's name instead of this part of a path. */
 const MOUNT_POINT = /^\/storage\/(emulated\/\d+|[^/]+)/;
 
+/** In dp at the default text size. It wraps the eight groups into two lines of four. */
+const MAX_FINGERPRINT_WIDTH = 260;
+
 export function HandOverSteps({ preparedHandOver }: { preparedHandOver: HandOver }): ReactNode {
   const { t } = useTranslation();
   const { handOver } = useApplication();
+  const maxWidth = MAX_FINGERPRINT_WIDTH * useTextScale();
   const { fingerprint, version, preparedAt, copySources, faultyFileCount } = preparedHandOver;
   const directoryCount = copySources.flatMap((source) => source.dates).length;
   return (
@@ -33,7 +38,7 @@ export function HandOverSteps({ preparedHandOver }: { preparedHandOver: HandOver
 
       <StepTitle number={1} title={t('handOver.fingerprintHint')} />
       <View style={styles.fingerprintBox}>
-        <Text selectable variant="alert" style={styles.fingerprint}>
+        <Text selectable variant="alert" style={[styles.fingerprint, { maxWidth }]}>
           {formatFingerprint(fingerprint)}
         </Text>
         <Text variant="caption" color={colors.textMuted}>
@@ -88,6 +93,5 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  // The width wraps the eight groups into two lines of four.
-  fingerprint: { maxWidth: 260, fontFamily: 'monospace', textAlign: 'center' },
+  fingerprint: { fontFamily: 'monospace', textAlign: 'center' },
 });

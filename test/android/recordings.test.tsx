@@ -122,3 +122,17 @@ test('a file that was deleted outside the app is marked and cannot be played', a
   expect(screen.getByText('file not found')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Play 07:00:00' })).toBeDisabled();
 });
+
+test('a recovered file that is missing is no longer marked recovered', async () => {
+  const crashedApp = await startLiveSession();
+  await crashedApp.advanceTime(10_000);
+  const recoveredApp = await relaunchAfterKill(crashedApp);
+  await recoveredApp.recordings.waitUntilIdle();
+  recoveredApp.engine.files.delete(FIRST_PATH);
+  const app = await relaunchAfterKill(recoveredApp);
+  await app.recordings.waitUntilIdle();
+
+  await renderScreens(app, '/recordings');
+  expect(screen.getByText('file not found')).toBeVisible();
+  expect(screen.queryByText('recovered')).toBeNull();
+});

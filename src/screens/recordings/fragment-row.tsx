@@ -45,7 +45,7 @@ export function FragmentRow({ fragment, selected, onDelete }: FragmentRowProps):
           <Text variant="label">{time}</Text>
           <Text>{formatDuration(t, fragment.durationSec)}</Text>
           <Text>{formatByteSize(t, fragment.sizeBytes)}</Text>
-          {status !== 'closed' && (
+          {status !== 'closed' && !missing && (
             <StatusLabel tone={STATUS_TONES[status]} label={t(`recordings.marker.${status}`)} />
           )}
           {absent && <StatusLabel tone="neutral" label={t('recordings.marker.absent')} />}

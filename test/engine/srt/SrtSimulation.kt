@@ -12,6 +12,8 @@ internal class SrtSimulation(
     /** The upload's extra delay is drawn from 0 to this every 100 ms. Packets stay in order. */
     private val jitterMs: Int = 0,
     seed: Int = 1,
+    /** Longer than [roundTripMs] if a handshake packet was lost. */
+    handshakeMs: Long = roundTripMs,
 ) {
     private class Transit(val datagram: ByteArray, val arrivalNs: Long)
 
@@ -22,7 +24,7 @@ internal class SrtSimulation(
     private var linkFreeNs = 0L
     private var extraDelayNs = 0L
 
-    private val parameters = createParameters(SEQUENCE_NUMBER_MASK - random.nextInt(1000), roundTripMs)
+    private val parameters = createParameters(SEQUENCE_NUMBER_MASK - random.nextInt(1000), handshakeMs)
     private val connection = SrtConnection(parameters, nowNs, ::uploadDatagram)
     val receiver = SimulatedReceiver(parameters) { propagateDatagram(it.toDatagram(), downloads, nowNs) }
     val progress get() = connection.getProgress()
@@ -36,12 +38,20 @@ internal class SrtSimulation(
      */
     fun runStream(durationMs: Long, bitrateKbps: Int, maxInFlightBytes: Long = Long.MAX_VALUE) {
         val bytesPerKeyFrameInterval = bitrateKbps * 2000 / 8
-        for (elapsedMs in 0 until durationMs) {
-            if (elapsedMs % 100 == 0L && progress.inFlightBytes < maxInFlightBytes) {
-                val isKeyFrame = elapsedMs % 2000 == 0L
-                val byteCount = if (isKeyFrame) bytesPerKeyFrameInterval / 4 else bytesPerKeyFrameInterval * 3 / 4 / 19
-                connection.enqueueData(ByteArray(byteCount), byteCount.toLong(), nowNs)
+        runBatches(durationMs) { elapsedMs ->
+            when {
+                progress.inFlightBytes >= maxInFlightBytes -> 0
+                elapsedMs % 2000 == 0L -> bytesPerKeyFrameInterval / 4
+                else -> bytesPerKeyFrameInterval * 3 / 4 / 19
             }
+        }
+    }
+
+    /** Every 100 ms, sends as many bytes as [takeBatch] returns. */
+    fun runBatches(durationMs: Long, takeBatch: (elapsedMs: Long) -> Int) {
+        for (elapsedMs in 0 until durationMs) {
+            val byteCount = if (elapsedMs % 100 == 0L) takeBatch(elapsedMs) else 0
+            if (byteCount > 0) connection.enqueueData(ByteArray(byteCount), byteCount.toLong(), nowNs)
             advanceOneMillisecond()
         }
     }

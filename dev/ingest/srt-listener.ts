@@ -4,9 +4,9 @@ import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
-import getPort from 'get-port';
 import which from 'which';
 
+import { findFreeUdpPort } from '../network/free-udp-port';
 import { LOOPBACK_ADDRESS } from '../network/link-model';
 import type { Credentials } from './credentials';
 
@@ -27,7 +27,7 @@ export async function startSrtListener(
   authorizeCaller: (credentials: Partial<Credentials>) => boolean,
 ): Promise<SrtListener | null> {
   if (!(await isSrtSupported())) return null;
-  const port = await getPort({ host: LOOPBACK_ADDRESS });
+  const port = await findFreeUdpPort();
   let ffmpeg: ChildProcess;
   let closed = false;
 

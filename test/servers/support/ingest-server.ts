@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import getPort from 'get-port';
 
+import { findFreeUdpPort } from '../../../dev/network/free-udp-port';
 import { LOOPBACK_ADDRESS } from '../../../dev/network/link-model';
 import { findProgram } from '../../../dev/prerequisites';
 import type { CredentialsInput } from '../../../src/setup/types';
@@ -66,7 +67,8 @@ export async function startIngestServer(
   const captureDirectory = path.join(directory, 'captures');
   mkdirSync(captureDirectory);
   const caPath = protocol === 'rtmps' ? createCertificate(directory, address) : undefined;
-  const port = await getPort({ host: LOOPBACK_ADDRESS });
+  const port =
+    protocol === 'srt' ? await findFreeUdpPort() : await getPort({ host: LOOPBACK_ADDRESS });
 
   const settings = { protocol, address, port, directory, captureDirectory };
   const program = await CONFIGURE_BY_PRODUCT[product]({ ...settings, loginRequired, encrypted });

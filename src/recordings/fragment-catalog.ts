@@ -142,9 +142,17 @@ export class FragmentCatalog {
   }
 
   private async scanDirectory({ target }: Volume, directory: string): Promise<void> {
-    // Read before the listing, so that a fragment opened in the meantime is not taken for missing.
-    const knownPaths = new Set(listFragmentPaths(this.services.database, directory));
-    const { files } = await this.services.engine.executeCommand('listRecordings', { directory });
+    const { database, engine } = this.services;
+    // Listing first keeps the query, which reads every row, from delaying launch.
+    const listing = await engine.executeCommand('listRecordings', { directory });
+    const knownPaths = new Set(listFragmentPaths(database, directory));
+    const isInSync =
+      listing.files.length === knownPaths.size &&
+      listing.files.every(({ path }) => knownPaths.has(path));
+    // A fragment opened or deleted during that listing would look missing or unknown.
+    const { files } = isInSync
+      ? listing
+      : await engine.executeCommand('listRecordings', { directory });
     for (const path of knownPaths) this.missingPaths.add(path);
     for (const { path } of files) this.missingPaths.delete(path);
 
